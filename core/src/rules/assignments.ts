@@ -1,0 +1,44 @@
+import type { CalendarDate } from '../schemas/calendar-date';
+import type { Resident, RoomAssignment } from '../schemas/resident';
+
+export function isAssignmentActive(
+  { startDate, endDate }: RoomAssignment,
+  today: CalendarDate,
+): boolean {
+  return startDate <= today && (!endDate || today <= endDate);
+}
+
+/** Housing systems keep the booking dates of checked-out and cancelled residents. */
+function getValidAssignments({ status, assignments = [] }: Resident) {
+  return status === 'CheckedOut' || status === 'Cancelled' ? [] : assignments;
+}
+
+/** Latest start first: on the day of a room change, the new room leads. */
+export function getActiveAssignments(
+  resident: Resident,
+  today: CalendarDate,
+): RoomAssignment[] {
+  return getValidAssignments(resident)
+    .filter(assignment => isAssignmentActive(assignment, today))
+    .sort((left, right) => right.startDate.localeCompare(left.startDate));
+}
+
+/** Earliest start first. */
+export function getUpcomingAssignments(
+  resident: Resident,
+  today: CalendarDate,
+): RoomAssignment[] {
+  return getValidAssignments(resident)
+    .filter(assignment => assignment.startDate > today)
+    .sort((left, right) => left.startDate.localeCompare(right.startDate));
+}
+
+export function isRoomOccupant(
+  resident: Resident,
+  roomId: string,
+  today: CalendarDate,
+): boolean {
+  return getActiveAssignments(resident, today).some(
+    assignment => assignment.roomId === roomId,
+  );
+}
