@@ -1,0 +1,28 @@
+import type { HousingCredential } from '../identity';
+
+const MAX_SESSION_LIFETIME_MS = 12 * 60 * 60 * 1000;
+
+/** A ratio, because a fixed margin could exceed a short token lifetime. */
+const REFRESH_LIFETIME_RATIO = 0.8;
+
+/** A session ends with its `credential` when that cannot be refreshed. */
+export function getSessionExpiry({
+  refreshToken,
+  expiresAt,
+}: HousingCredential): Date {
+  const credentialExpiry = refreshToken || !expiresAt ? Infinity : expiresAt;
+  return new Date(
+    Math.min(Date.now() + MAX_SESSION_LIFETIME_MS, credentialExpiry),
+  );
+}
+
+export function getRefreshDueTime({
+  refreshToken,
+  expiresAt,
+}: HousingCredential): Date | null {
+  if (!refreshToken || !expiresAt) {
+    return null;
+  }
+  const now = Date.now();
+  return new Date(now + (expiresAt - now) * REFRESH_LIFETIME_RATIO);
+}

@@ -1,0 +1,16 @@
+import { MAX_STUDENT_NUMBER_LENGTH } from '@foyer/core';
+import { z } from 'zod';
+import { idSchema } from '../housing/rest/rest-schemas';
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const numberQuerySchema = z.object({
+  studentNumber: z
+    .string()
+    .max(MAX_STUDENT_NUMBER_LENGTH)
+    .regex(/^\d+$/, 'Must contain only digits'),
+});
+
+export const photoQuerySchema = z.object({
+  size: z.enum(['thumbnail', 'full']).default('full'),
+});
