@@ -1,0 +1,103 @@
+import { generateKeyPairSync, randomBytes } from 'node:crypto';
+import { Provider, type KoaContextWithOIDC } from 'oidc-provider';
+import { findAccount, findLogin } from './accounts';
+import { MemoryAdapter } from './memory-adapter';
+import { renderErrorPage, type CampusBrand } from './pages';
+
+export const CLIENT_CREDENTIALS = {
+  clientId: 'foyer',
+  clientSecret: 'foyer-dev-client-secret',
+};
+
+const HOUR_SECONDS = 3600;
+const DAY_SECONDS = 24 * HOUR_SECONDS;
+
+interface IdentityProviderOptions {
+  issuer: string;
+  backendUrl: string;
+  brand: CampusBrand;
+  accessTokenTtlSeconds?: number;
+}
+
+function generateSigningKey() {
+  const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+  return privateKey.export({ format: 'jwk' });
+}
+
+/** Foyer is a first-party client of the campus, so there is no consent page. */
+async function createGrant({ oidc }: KoaContextWithOIDC) {
+  const grant = new oidc.provider.Grant({
+    clientId: CLIENT_CREDENTIALS.clientId,
+    accountId: oidc.session?.accountId,
+  });
+  grant.addOIDCScope('openid profile');
+  await grant.save();
+  return grant;
+}
+
+export function createIdentityProvider({
+  issuer,
+  backendUrl,
+  brand,
+  accessTokenTtlSeconds = HOUR_SECONDS,
+}: IdentityProviderOptions): Provider {
+  return new Provider(issuer, {
+    adapter: MemoryAdapter,
+    clients: [
+      {
+        client_id: CLIENT_CREDENTIALS.clientId,
+        client_secret: CLIENT_CREDENTIALS.clientSecret,
+        grant_types: ['authorization_code', 'refresh_token'],
+        redirect_uris: [`${backendUrl}/auth/oidc/callback`],
+      },
+    ],
+    claims: { profile: ['name', 'preferred_username', 'groups'] },
+    conformIdTokenClaims: false,
+    cookies: { keys: [randomBytes(32).toString('base64')] },
+    jwks: { keys: [generateSigningKey()] },
+    features: {
+      devInteractions: { enabled: false },
+      rpInitiatedLogout: { enabled: false },
+    },
+    findAccount,
+    loadExistingGrant: createGrant,
+    issueRefreshToken: () => true,
+    rotateRefreshToken: true,
+    expiresWithSession: () => false,
+    renderError: (context, { error, error_description: description }) => {
+      context.body = renderErrorPage(brand, description ?? error);
+    },
+    ttl: {
+      AccessToken: accessTokenTtlSeconds,
+      IdToken: HOUR_SECONDS,
+      Interaction: HOUR_SECONDS,
+      Grant: DAY_SECONDS,
+      RefreshToken: DAY_SECONDS,
+      Session: DAY_SECONDS,
+    },
+  });
+}
+
+/** Returns undefined when `accessToken` is unknown, expired or revoked. */
+export async function resolveUsername(
+  provider: Provider,
+  accessToken: string,
+): Promise<string | undefined> {
+  const token = await provider.AccessToken.find(accessToken);
+  return token?.isValid ? findLogin(token.accountId)?.username : undefined;
+}
+
+/**
+ * Moves the one endpoint that a browser opens to `hostname`. The backend
+ * accepts plain HTTP only on loopback, so its own endpoints stay there.
+ */
+export function setAuthorizationHost(provider: Provider, hostname: string) {
+  const endpoint = new URL(provider.pathFor('authorization'), provider.issuer);
+  endpoint.hostname = hostname;
+  provider.use(async (context, next) => {
+    await next();
+    if (context.path === '/.well-known/openid-configuration') {
+      Object.assign(context.body, { authorization_endpoint: endpoint.href });
+    }
+  });
+}

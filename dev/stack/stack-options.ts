@@ -1,0 +1,43 @@
+import type { RequestListener } from 'node:http';
+import type { AppOptions } from '@foyer/server/create-app';
+import type { InstitutionFileInput } from '@foyer/server/institutions/institution-file';
+import type { InstitutionId } from '../institutions';
+import type { Campus } from '../seed/campus';
+
+export interface StackOptions {
+  /** Defaults to a temporary database, which `stop` drops. */
+  databaseUrl?: string;
+  /** The backend's port; the identity providers follow it. Defaults to ephemeral ports. */
+  basePort?: number;
+  /** Opens the backend and the sign-in pages to the network under this hostname. */
+  devHost?: string;
+  /** Replaces an institution's seeded data. */
+  campuses?: Partial<Record<InstitutionId, Campus>>;
+  /** The lifetime of the identity providers' access tokens. */
+  accessTokenTtlSeconds?: number;
+  backendOptions?: Partial<AppOptions>;
+  configureInstitution?(definition: InstitutionFileInput): InstitutionFileInput;
+  wrapBackend?(backend: RequestListener): RequestListener;
+  wrapSimulator?(
+    simulator: RequestListener,
+    institutionId: InstitutionId,
+  ): RequestListener;
+}
+
+export type Cleanup = () => Promise<void>;
+
+export interface StackContext extends StackOptions {
+  /** Run in reverse order when the stack stops. */
+  cleanups: Cleanup[];
+}
+
+/** Returns where a server that the phone connects to listens. */
+export function getPublicBinding(
+  { basePort, devHost }: StackOptions,
+  portOffset = 0,
+) {
+  return {
+    port: basePort && basePort + portOffset,
+    address: devHost ? '0.0.0.0' : undefined,
+  };
+}
