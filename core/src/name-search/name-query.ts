@@ -1,0 +1,36 @@
+import {
+  MIN_NAME_QUERY_LENGTH,
+  type NameSearchRequest,
+} from '../schemas/name-search';
+import { foldText, joinWords, splitWords, type NameWord } from './fold-text';
+
+export const MAX_VARIANT_COUNT = 60;
+const MAX_TOKEN_COUNT = 8;
+
+export interface QueryToken extends NameWord {
+  /** The most likely variant first. */
+  variants: NameWord[];
+}
+
+export function isSearchableName(name: string): boolean {
+  const letters = foldText(name).match(/[\p{L}\p{M}]/gu) ?? [];
+  return letters.length >= MIN_NAME_QUERY_LENGTH && splitWords(name).length > 0;
+}
+
+export function parseNameQuery({
+  name,
+  variants,
+}: NameSearchRequest): QueryToken[] {
+  return splitWords(name)
+    .slice(0, MAX_TOKEN_COUNT)
+    .map(word => ({ ...word, variants: parseVariants(word.text, variants) }));
+}
+
+function parseVariants(tokenText: string, pairs: string[]): NameWord[] {
+  return pairs.flatMap(pair => {
+    const [token = '', spelling = ''] = pair.split(':');
+    return foldText(token) === tokenText
+      ? [{ ...joinWords(splitWords(spelling)), spelling }]
+      : [];
+  });
+}
