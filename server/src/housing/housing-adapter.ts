@@ -1,4 +1,5 @@
 import type { Building, Permission, Resident, Room } from '@foyer/core';
+import type { HousingConfig } from './housing-config';
 
 /** The route layer replaces `hasPhoto` with a `photoUrl` on this backend. */
 export type HousingResident = Omit<Resident, 'photoUrl'> & {
@@ -39,16 +40,33 @@ export interface Photo {
   body: Buffer;
 }
 
+export interface HousingUser {
+  /** An OpenID Connect access token for `rest`; a web-service token for `starrez`. */
+  credential: string;
+  username: string;
+  groups: string[];
+}
+
+export interface HousingAdapterOptions<Config = HousingConfig> {
+  config: Config;
+  /** The institution's IANA time zone, which determines when a booking ends. */
+  timeZone: string;
+  user: HousingUser;
+  signal: AbortSignal;
+}
+
 /**
  * The only vendor-specific interface. An instance serves one request: it is
  * bound to the signed-in user's own credential and to that request's deadline.
+ * Every method rejects with `HousingError`.
  */
 export interface HousingAdapter {
+  /** Empty when the housing system denies the user any access. */
   getPermissions(): Promise<Permission[]>;
   findResidentsByNumber(studentNumber: string): Promise<HousingResident[]>;
   /** In any order, without the `entryIds` that are unknown. */
   findResidentsByIds(entryIds: string[]): Promise<HousingResident[]>;
-  /** One upstream request, in a stable order. */
+  /** One page, in a stable order. The next page starts at `offset + limit`. */
   findNameCandidates(
     filter: NameFilter,
     range: PageRange,

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+const LOOPBACK_HOSTNAME_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+export function isLoopbackUrl(url: URL): boolean {
+  return LOOPBACK_HOSTNAME_PATTERN.test(url.hostname);
+}
+
+function hasSecureTransport(value: string): boolean {
+  const url = new URL(value);
+  return url.protocol === 'https:' || isLoopbackUrl(url);
+}
+
+function hasNoCredentials(value: string): boolean {
+  const { username, password } = new URL(value);
+  return !username && !password;
+}
+
+export const secureUrlSchema = z
+  .url({ protocol: /^https?$/, abort: true })
+  .refine(hasSecureTransport, 'Must use HTTPS, except on a loopback host')
+  .refine(hasNoCredentials, 'Must not contain a username or password');
