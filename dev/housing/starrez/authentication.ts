@@ -1,0 +1,44 @@
+import type { Request, RequestHandler } from 'express';
+import { TEST_LOGINS, type TestLogin } from '../../test-logins';
+import { HttpError } from '../http-error';
+import { authorizeLogin } from '../staff-rights';
+import type { StarRezBehavior } from './behavior';
+
+/** The personal web-service token of each test login. */
+export const STARREZ_TOKENS: Record<TestLogin['username'], string> = {
+  director: 'starrez-token-director',
+  assistant: 'starrez-token-assistant',
+  desk: 'starrez-token-desk',
+  unauthorized: 'starrez-token-unauthorized',
+};
+
+function parseBasicCredentials(request: Request) {
+  const encoded = request.get('authorization')?.match(/^Basic (.+)/)?.[1] ?? '';
+  const [username, token] = Buffer.from(encoded, 'base64')
+    .toString()
+    .split(':');
+  return { username, token };
+}
+
+export function createAuthenticationMiddleware({
+  invalidToken,
+  mismatchedUsername,
+}: StarRezBehavior): RequestHandler {
+  return (request, response, next) => {
+    const { username, token } = parseBasicCredentials(request);
+    const owner = TEST_LOGINS.find(
+      login =>
+        STARREZ_TOKENS[login.username] === token &&
+        (login.username === username || mismatchedUsername === 'accepted'),
+    );
+    if (owner) {
+      authorizeLogin(response, owner);
+      next();
+    } else if (invalidToken === 'redirect') {
+      response.redirect('/StarRezWeb/Login');
+    } else {
+      const status = invalidToken === 'forbidden' ? 403 : 401;
+      throw new HttpError(status, 'The username or token is invalid');
+    }
+  };
+}
