@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
+import { TEST_PASSWORD as testPassword } from '../test-logins';
 
 export interface CampusBrand {
   name: string;
@@ -19,9 +20,9 @@ const eta = new Eta({
 });
 
 export function renderSignInPage(data: SignInPageData): string {
-  return eta.render('sign-in', data);
+  return eta.render('sign-in', { ...data, testPassword });
 }
 
 export function renderErrorPage(brand: CampusBrand, reason: string): string {
-  return eta.render('error', { brand, reason });
+  return eta.render('error', { brand, reason, testPassword });
 }

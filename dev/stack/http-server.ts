@@ -44,3 +44,9 @@ export async function startHttpServer({
     },
   };
 }
+
+export async function findFreePort(): Promise<number> {
+  const { port, stop } = await startHttpServer();
+  await stop();
+  return port;
+}

@@ -1,0 +1,10 @@
+@font-face {
+  font-family: NotoSans-Regular;
+  src: url('fonts/NotoSans-Regular.ttf');
+}
+
+@font-face {
+  font-family: NotoSans-Bold;
+  src: url('fonts/NotoSans-Bold.ttf');
+  font-weight: 400 700;
+}
