@@ -1,0 +1,19 @@
+import type { UnresolvedScanRecord } from '../storage/stored-schemas';
+
+export type LookupStatus =
+  'queued' | 'signInRequired' | 'notFound' | 'forbidden' | 'attemptsExhausted';
+
+/** Returns the reason that `record` has no resident. */
+export function getLookupStatus(
+  record: UnresolvedScanRecord,
+  isSignInRequired: boolean,
+): LookupStatus {
+  switch (record.state) {
+    case 'Pending':
+      return isSignInRequired ? 'signInRequired' : 'queued';
+    case 'NotFound':
+      return 'notFound';
+    case 'Error':
+      return record.errorKind;
+  }
+}

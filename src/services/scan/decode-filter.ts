@@ -1,0 +1,91 @@
+import { parseStudentNumber } from '@foyer/core';
+import { createDuplicateWindow } from './duplicate-window';
+
+/** A barcode counts as in view for this long after a read: decoders miss frames. */
+const IN_VIEW_DURATION_MS = 700;
+const MULTIPLE_CARDS_KEY = 'multipleCards';
+
+export interface DecodedCard {
+  rawValue: string;
+  studentNumber: string;
+}
+
+export type DecodeEvent =
+  | { type: 'card'; card: DecodedCard }
+  | { type: 'unrecognizedCard' | 'multipleCards' };
+
+function parseCards(rawValues: string[], pattern: string): DecodedCard[] {
+  return rawValues.flatMap(rawValue => {
+    const studentNumber = parseStudentNumber(rawValue, pattern);
+    return studentNumber ? { rawValue, studentNumber } : [];
+  });
+}
+
+function isAlternating([first, second, third, fourth]: string[]): boolean {
+  return first !== second && first === third && second === fourth;
+}
+
+/** Reduces camera frames to one event per presented card. `now` is monotonic, in milliseconds. */
+export function createDecodeFilter(pattern: string) {
+  const cardWindow = createDuplicateWindow();
+  const warningWindow = createDuplicateWindow();
+  let recentNumbers: string[] = [];
+  let lastRejectedValue: string | undefined;
+  let lastCardTime = -Infinity;
+  let lastMultipleCardsTime = -Infinity;
+
+  function processCard(card: DecodedCard, now: number): DecodeEvent | null {
+    const isConfirmed =
+      recentNumbers[1] === card.studentNumber &&
+      now - lastMultipleCardsTime >= IN_VIEW_DURATION_MS;
+    return isConfirmed && cardWindow.claimValue(card.studentNumber, now)
+      ? { type: 'card', card }
+      : null;
+  }
+
+  function processMultipleCards(now: number): DecodeEvent | null {
+    lastMultipleCardsTime = now;
+    return warningWindow.claimValue(MULTIPLE_CARDS_KEY, now)
+      ? { type: 'multipleCards' }
+      : null;
+  }
+
+  function processRejectedValue(
+    value: string,
+    now: number,
+  ): DecodeEvent | null {
+    warningWindow.extendIfOpen(value, now);
+    const isConfirmed =
+      value === lastRejectedValue && now - lastCardTime >= IN_VIEW_DURATION_MS;
+    lastRejectedValue = value;
+    return isConfirmed && warningWindow.claimValue(value, now)
+      ? { type: 'unrecognizedCard' }
+      : null;
+  }
+
+  return {
+    processFrame(rawValues: string[], now: number): DecodeEvent | null {
+      const cards = parseCards(rawValues, pattern);
+      const [card] = cards;
+      if (!card) {
+        const [rejectedValue] = rawValues;
+        return rejectedValue ? processRejectedValue(rejectedValue, now) : null;
+      }
+
+      const numbers = new Set(cards.map(({ studentNumber }) => studentNumber));
+      numbers.forEach(number => cardWindow.extendIfOpen(number, now));
+      recentNumbers = [card.studentNumber, ...recentNumbers.slice(0, 3)];
+      lastCardTime = now;
+      return numbers.size > 1 || isAlternating(recentNumbers)
+        ? processMultipleCards(now)
+        : processCard(card, now);
+    },
+
+    /** A card that stayed in view while the camera was stopped is not a new scan. */
+    handleCameraStart(now: number) {
+      recentNumbers = [];
+      cardWindow.reopenLastValue(now);
+      warningWindow.reopenLastValue(now);
+    },
+  };
+}
