@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { sizes } from '../../themes/metrics';
+import type { ColorName } from '../../themes/palettes';
+import { usePalette } from '../../themes/theme-context';
+import type { LucideIcon } from './icons';
+
+interface IconProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  size?: number;
+  isFilled?: boolean;
+}
+
+export function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = sizes.icon,
+  isFilled,
+}: IconProps) {
+  const colorValue = usePalette()[color];
+  return (
+    <View aria-hidden>
+      <Glyph
+        color={colorValue}
+        size={size}
+        fill={isFilled ? colorValue : 'none'}
+      />
+    </View>
+  );
+}

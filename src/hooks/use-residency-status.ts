@@ -1,0 +1,13 @@
+import {
+  getResidencyStatus,
+  type ResidencyStatus,
+  type Resident,
+} from '@foyer/core';
+import { selectSettings } from '../redux/slices/settings-slice';
+import { useStoreSelector } from '../redux/store-hooks';
+import { getToday } from '../services/format/dates';
+
+export function useResidencyStatus(resident: Resident): ResidencyStatus {
+  const { assignedBuildingId } = useStoreSelector(selectSettings);
+  return getResidencyStatus(resident, assignedBuildingId, getToday());
+}
