@@ -1,0 +1,62 @@
+import type { Permission, RoomAssignment } from '@foyer/core';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../components/icons/Icon';
+import { CalendarClockIcon, DoorOpenIcon } from '../../components/icons/icons';
+import { CardRow } from '../../components/lists/CardRow';
+import { Caption } from '../../components/text/Caption';
+import { ThemedText } from '../../components/text/ThemedText';
+import { useSession } from '../../hooks/use-session';
+import {
+  formatBed,
+  formatDateRange,
+  formatLocation,
+  joinDetails,
+} from '../../i18n/resident-labels';
+import { useRootNavigation } from '../../navigation/routes';
+
+const ROOMS_PERMISSION: Permission = 'rooms:read';
+
+interface AssignmentCardProps {
+  assignment: RoomAssignment;
+  isUpcoming: boolean;
+}
+
+export function AssignmentCard({
+  assignment,
+  isUpcoming,
+}: AssignmentCardProps) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const canReadRooms = useSession().permissions.includes(ROOMS_PERMISSION);
+
+  function openOccupants() {
+    const { buildingId, buildingName, roomId, roomName } = assignment;
+    navigation.navigate('Occupants', {
+      buildingId,
+      buildingName,
+      roomId,
+      roomName,
+    });
+  }
+
+  return (
+    <CardRow
+      leading={
+        isUpcoming ? (
+          <Icon icon={CalendarClockIcon} color="warning" />
+        ) : (
+          <Icon icon={DoorOpenIcon} color="success" />
+        )
+      }
+      onPress={canReadRooms ? openOccupants : undefined}
+    >
+      <Caption variant="badge" isBold>
+        {t(isUpcoming ? 'resident.upcomingRoom' : 'resident.currentRoom')}
+      </Caption>
+      <ThemedText variant="row">
+        {joinDetails(formatLocation(assignment), formatBed(t, assignment))}
+      </ThemedText>
+      <Caption>{formatDateRange(t, assignment)}</Caption>
+    </CardRow>
+  );
+}

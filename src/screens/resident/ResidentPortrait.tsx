@@ -1,0 +1,39 @@
+import { getDisplayName, type Resident } from '@foyer/core';
+import { useTranslation } from 'react-i18next';
+import { Touchable } from '../../components/buttons/Touchable';
+import { Avatar } from '../../components/images/Avatar';
+import { useDependencies } from '../../hooks/use-dependencies';
+import { useIsShortScreen } from '../../hooks/use-is-short-screen';
+import { useResidentPhoto } from '../../hooks/use-resident-photo';
+import { useRootNavigation } from '../../navigation/routes';
+import { radii, sizes } from '../../themes/metrics';
+
+export function ResidentPortrait({ resident }: { resident: Resident }) {
+  const { t } = useTranslation();
+  const { RemoteImage } = useDependencies();
+  const navigation = useRootNavigation();
+  const photo = useResidentPhoto(resident, 'full');
+  const size = useIsShortScreen() ? sizes.portraitSmall : sizes.portrait;
+  const avatarProps = {
+    name: getDisplayName(resident),
+    size,
+    borderRadius: radii.photo,
+  };
+
+  if (!photo) {
+    return <Avatar {...avatarProps} />;
+  }
+  return (
+    <Touchable
+      aria-label={t('resident.enlargePhoto')}
+      onPress={() =>
+        navigation.navigate('ResidentPhoto', { entryId: resident.entryId })
+      }
+      style={{ borderRadius: radii.photo }}
+    >
+      <Avatar {...avatarProps}>
+        <RemoteImage key={photo.url} contentFit="cover" {...photo} />
+      </Avatar>
+    </Touchable>
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  getActiveAssignments,
+  getUpcomingAssignments,
+  type Resident,
+} from '@foyer/core';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Notice } from '../../components/feedback/Notice';
+import { EyeOffIcon } from '../../components/icons/icons';
+import { describeResidency } from '../../components/resident/residency-appearance';
+import { ResidentBadges } from '../../components/resident/ResidentBadges';
+import { ThemedText } from '../../components/text/ThemedText';
+import { useAnnouncement } from '../../hooks/use-announcement';
+import { useResidencyStatus } from '../../hooks/use-residency-status';
+import { formatResidentName } from '../../i18n/resident-labels';
+import { getToday } from '../../services/format/dates';
+import { layoutStyles } from '../../themes/layout-styles';
+import { spacing } from '../../themes/metrics';
+import { AssignmentCard } from './AssignmentCard';
+import { ResidentFields } from './ResidentFields';
+import { ResidentPortrait } from './ResidentPortrait';
+
+export function ResidentProfile({ resident }: { resident: Resident }) {
+  const { t } = useTranslation();
+  const today = getToday();
+  const name = formatResidentName(t, resident);
+  const residency = describeResidency(t, useResidencyStatus(resident));
+  const assignments = [
+    ...getActiveAssignments(resident, today),
+    ...getUpcomingAssignments(resident, today),
+  ];
+  useAnnouncement(`${name}. ${residency.title}`);
+
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={layoutStyles.cardList}>
+      {resident.isConfidential && (
+        <Notice
+          icon={EyeOffIcon}
+          tone="danger"
+          title={t('resident.confidentialTitle')}
+          message={t('resident.confidentialMessage')}
+        />
+      )}
+      <Notice {...residency} isProminent />
+      <View style={styles.identity}>
+        <ResidentPortrait resident={resident} />
+        <ThemedText
+          role="heading"
+          variant="title"
+          isCentered
+          style={styles.name}
+        >
+          {name}
+        </ThemedText>
+        <ResidentBadges resident={resident} showsCurrentStatus showsAge />
+      </View>
+      <ResidentFields resident={resident} />
+      {assignments.map(assignment => (
+        <AssignmentCard
+          key={`${assignment.roomId}/${assignment.bed}/${assignment.startDate}`}
+          assignment={assignment}
+          isUpcoming={assignment.startDate > today}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center' },
+  name: { alignSelf: 'stretch', marginTop: spacing.sm },
+});
