@@ -65,9 +65,14 @@ function getRedactions(fields: string[], { rights, behavior }: SelectContext) {
 
 export function runSelect(
   table: Table,
-  { criteria, fields = table.fields, orderBy, offset, pageSize }: SelectRequest,
+  request: SelectRequest,
   context: SelectContext,
 ): object[] {
+  const { criteria, orderBy, offset, pageSize } = request;
+  const fields =
+    request.fields && context.behavior.fieldsOption === 'honored'
+      ? request.fields
+      : table.fields;
   const filterFields = listConditions(criteria).map(({ field }) => field);
   assertFieldsExist(table, [...fields, ...filterFields]);
   const redactions = getRedactions(fields, context);

@@ -1,11 +1,13 @@
 import type { NameCondition, NameField, NameFilter } from '../housing-adapter';
-import type { NumberField, StarRezConfig } from '../housing-config';
+import {
+  isIntegerField,
+  type NumberField,
+  type StarRezConfig,
+} from '../housing-config';
 import { HousingError } from '../housing-error';
 import type { Condition, Criteria } from './select-body';
 
 const MAX_INT32 = 2 ** 31 - 1;
-
-const INTEGER_NUMBER_FIELDS: NumberField[] = ['ID4', 'ID5'];
 
 const NAME_FIELDS: Record<NameField, string> = {
   firstName: 'NameFirst',
@@ -66,7 +68,7 @@ function createNumberConditions(
   if (!field) {
     return [];
   }
-  if (!INTEGER_NUMBER_FIELDS.includes(field)) {
+  if (!isIntegerField(field)) {
     return [{ field, value }];
   }
   return isPositiveInt32(value)
