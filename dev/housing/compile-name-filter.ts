@@ -7,26 +7,37 @@ import type {
 
 type NamePredicate = (names: Pick<NameCandidate, NameField>) => boolean;
 
-function createPattern({ operator, value }: NameCondition): string {
-  const literal = value.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-  return {
-    equals: `^${literal}$`,
-    startsWith: `^${literal}`,
-    endsWith: `${literal}$`,
-    contains: literal,
-  }[operator];
+const ANCHORS = {
+  equals: ['^', '$'],
+  startsWith: ['^', ''],
+  endsWith: ['', '$'],
+  contains: ['', ''],
+};
+
+function escapePattern(value: string): string {
+  return value.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 }
 
-/** One regular expression per field evaluates hundreds of `conditions` in one pass. */
+/** One regular expression per field and operator evaluates hundreds of `conditions` at once. */
 function compileAlternatives(conditions: NameCondition[]): NamePredicate[] {
-  const fields = new Set(conditions.map(({ field }) => field));
-  return [...fields].map(field => {
-    const patterns = conditions
-      .filter(condition => condition.field === field)
-      .map(createPattern);
-    const expression = new RegExp(patterns.join('|'), 'i');
-    return names => expression.test(names[field] ?? '');
-  });
+  const [first] = conditions;
+  if (!first) {
+    return [];
+  }
+  const { field, operator } = first;
+  const isInGroup = (condition: NameCondition) =>
+    condition.field === field && condition.operator === operator;
+  const values = conditions
+    .filter(isInGroup)
+    .map(({ value }) => escapePattern(value));
+  const [start, end] = ANCHORS[operator];
+  const expression = new RegExp(`${start}(?:${values.join('|')})${end}`, 'i');
+  return [
+    ({ [field]: name }) => name !== undefined && expression.test(name),
+    ...compileAlternatives(
+      conditions.filter(condition => !isInGroup(condition)),
+    ),
+  ];
 }
 
 /** Evaluates `filter` as a case-insensitive, accent-sensitive SQL collation does. */

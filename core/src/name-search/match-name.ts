@@ -1,7 +1,7 @@
 import { matchTierSchema, type MatchTier } from '../schemas/name-search';
 import { isWithinEditDistance } from './edit-distance';
 import type { QueryToken } from './name-query';
-import { hasOverlap, type NameTerm } from './name-terms';
+import { hasOverlap, isSurname, type NameTerm } from './name-terms';
 
 export const MIN_FUZZY_NAME_LENGTH = 5;
 
@@ -20,6 +20,10 @@ export interface NameMatch {
 export function compareTiers(left: MatchTier, right: MatchTier): number {
   const tiers = matchTierSchema.options;
   return tiers.indexOf(left) - tiers.indexOf(right);
+}
+
+export function isApproximate(tier: MatchTier): boolean {
+  return tier === 'variant' || tier === 'fuzzy';
 }
 
 export function selectBestMatch(
@@ -43,11 +47,13 @@ function matchToken(token: QueryToken, term: NameTerm): NameMatch | undefined {
     return createMatch('exact', 0);
   }
   const variantIndex = token.variants.findIndex(
-    ({ text }) => text === term.text,
+    ({ text, appliesToSurnames }) =>
+      text === term.text && (appliesToSurnames || !isSurname(term)),
   );
   if (term.text.startsWith(token.text)) {
-    // "Ben" is more likely to mean Benjamin than Benson.
-    return createMatch('prefix', variantIndex >= 0 ? 1 : 2);
+    // "Ben" more likely means Benjamin than Benson, and Benson than Be-Nguyen.
+    const wordCount = term.endIndex - term.startIndex;
+    return createMatch('prefix', variantIndex >= 0 ? 1 : 1 + wordCount);
   }
   if (variantIndex >= 0) {
     return createMatch('variant', 3 + variantIndex / token.variants.length);
@@ -59,17 +65,26 @@ function matchToken(token: QueryToken, term: NameTerm): NameMatch | undefined {
 }
 
 function combineMatches(left: NameMatch, right: NameMatch): NameMatch {
-  const isFieldRepeated = left.terms.some(({ field }) =>
-    right.terms.some(
-      term => (term.field === 'lastName') === (field === 'lastName'),
-    ),
+  const isKindRepeated = left.terms.some(term =>
+    right.terms.some(other => isSurname(other) === isSurname(term)),
   );
   return {
     tier: compareTiers(left.tier, right.tier) > 0 ? left.tier : right.tier,
     // Two tokens are more often a given name and a surname than two of either.
-    cost: left.cost + right.cost + (isFieldRepeated ? 1 : 0),
+    cost: left.cost + right.cost + (isKindRepeated ? 1 : 0),
     terms: [...left.terms, ...right.terms],
   };
+}
+
+/** "Nicholas Alexander" is not a variant of a Nicholas whose preferred name is Alex. */
+function isPlausible({ tier, terms }: NameMatch): boolean {
+  const hasField = (name: NameTerm['field']) =>
+    terms.some(({ field }) => field === name);
+  return !(
+    isApproximate(tier) &&
+    hasField('firstName') &&
+    hasField('preferredName')
+  );
 }
 
 /** Returns the best assignment of every one of `tokens` to its own words among `terms`. */
@@ -80,7 +95,9 @@ export function matchName(
 ): NameMatch | undefined {
   const token = tokens[partialMatch.terms.length];
   if (!token) {
-    return partialMatch;
+    // The mean makes costs comparable between tokenizations of one query.
+    const cost = partialMatch.cost / Math.max(tokens.length, 1);
+    return isPlausible(partialMatch) ? { ...partialMatch, cost } : undefined;
   }
   return selectBestMatch(
     terms

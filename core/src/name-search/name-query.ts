@@ -7,9 +7,14 @@ import { foldText, joinWords, splitWords, type NameWord } from './fold-text';
 export const MAX_VARIANT_COUNT = 60;
 const MAX_TOKEN_COUNT = 8;
 
+export interface NameVariant extends NameWord {
+  /** True for a romanization (Li, Lee). A nickname (Tom, Thomas) applies to given names only. */
+  appliesToSurnames: boolean;
+}
+
 export interface QueryToken extends NameWord {
   /** The most likely variant first. */
-  variants: NameWord[];
+  variants: NameVariant[];
 }
 
 export function isSearchableName(name: string): boolean {
@@ -26,11 +31,15 @@ export function parseNameQuery({
     .map(word => ({ ...word, variants: parseVariants(word.text, variants) }));
 }
 
-function parseVariants(tokenText: string, pairs: string[]): NameWord[] {
-  return pairs.flatMap(pair => {
-    const [token = '', spelling = ''] = pair.split(':');
-    return foldText(token) === tokenText
-      ? [{ ...joinWords(splitWords(spelling)), spelling }]
-      : [];
-  });
+/** Each of `pairs` is `token:variant` or `token:variant:surname`. */
+function parseVariants(tokenText: string, pairs: string[]): NameVariant[] {
+  return pairs
+    .map(pair => pair.split(':'))
+    .filter(([token = '']) => foldText(token) === tokenText)
+    .map(([, spelling = '', scope]) => ({
+      spelling,
+      text: joinWords(splitWords(spelling)).text,
+      appliesToSurnames: scope === 'surname',
+    }))
+    .filter(({ text }) => text !== '');
 }

@@ -57,6 +57,10 @@ export function listNameTerms(resident: SearchableResident): NameTerm[] {
   return terms;
 }
 
+export function isSurname({ field }: NameTerm): boolean {
+  return field === 'lastName';
+}
+
 export function hasOverlap(term: NameTerm, otherTerms: NameTerm[]): boolean {
   return otherTerms.some(
     other =>

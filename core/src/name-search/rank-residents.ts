@@ -14,11 +14,20 @@ import {
 
 export interface ResidentMatch<Item> extends NameMatch {
   resident: Item;
+  /** The folded names, surname first. */
+  sortKey: string;
 }
 
 /** A withheld `status` does not lower a resident's rank. */
 export function isRankedAsCurrent({ status }: SearchableResident): boolean {
   return status === undefined || status === 'Current';
+}
+
+export function compareStatuses(
+  left: SearchableResident,
+  right: SearchableResident,
+): number {
+  return Number(isRankedAsCurrent(right)) - Number(isRankedAsCurrent(left));
 }
 
 /** `tokens` as typed, and with each run joined, so that "Mc Donald" finds McDonald. */
@@ -33,10 +42,20 @@ function listTokenizations(tokens: QueryToken[]): QueryToken[][] {
   return [tokens, ...joinedTokenizations];
 }
 
-/**
- * Returns the `residents` that match every one of `tokens`, ordered by tier,
- * then current residents first, then by closeness, then by surname.
- */
+/** Orders by tier, then current residents first, then by cost, then by surname. */
+export function compareMatches(
+  left: ResidentMatch<SearchableResident>,
+  right: ResidentMatch<SearchableResident>,
+): number {
+  return (
+    compareTiers(left.tier, right.tier) ||
+    compareStatuses(left.resident, right.resident) ||
+    left.cost - right.cost ||
+    Number(left.sortKey > right.sortKey) - Number(left.sortKey < right.sortKey)
+  );
+}
+
+/** Returns the `residents` that match every one of `tokens`, best first. */
 export function rankResidents<Item extends SearchableResident>(
   residents: Item[],
   tokens: QueryToken[],
@@ -48,18 +67,11 @@ export function rankResidents<Item extends SearchableResident>(
       const match = selectBestMatch(
         tokenizations.map(tokenization => matchName(tokenization, terms)),
       );
-      return match
-        ? { resident, match, sortKey: terms.map(({ text }) => text).join(' ') }
-        : [];
+      if (!match) {
+        return [];
+      }
+      const sortKey = terms.map(({ text }) => text).join(' ');
+      return { resident, sortKey, ...match };
     })
-    .sort(
-      (left, right) =>
-        compareTiers(left.match.tier, right.match.tier) ||
-        Number(isRankedAsCurrent(right.resident)) -
-          Number(isRankedAsCurrent(left.resident)) ||
-        left.match.cost - right.match.cost ||
-        Number(left.sortKey > right.sortKey) -
-          Number(left.sortKey < right.sortKey),
-    )
-    .map(({ resident, match }) => ({ resident, ...match }));
+    .sort(compareMatches);
 }

@@ -1,5 +1,89 @@
-import { getCommonPrefixLength } from './edit-distance';
+import { getCommonPrefixLength, isWithinEditDistance } from './edit-distance';
+import { createPhoneticKey, getStem, removeVowels } from './phonetic-key';
 
-export function estimateCoincidence(left: string, right: string): number {
-  return 0.15 ** getCommonPrefixLength(left, right);
+/**
+ * Each value is the number of residents among whom such a resemblance is still
+ * unlikely to be a coincidence. Two shared letters single out the only Ehler on
+ * a campus, but not one of a hundred Smiths.
+ */
+export const RESEMBLANCE = {
+  homophone: 100,
+  strong: 60,
+  moderate: 10,
+  weak: 3,
+  slight: 1,
+  none: 0,
+};
+
+export interface ComparableName {
+  text: string;
+  phoneticKey: string;
+}
+
+export function createComparableName(text: string): ComparableName {
+  return { text, phoneticKey: createPhoneticKey(text) };
+}
+
+function isSubsequence(letters: string, text: string): boolean {
+  let index = 0;
+  for (const letter of text) {
+    index += Number(letter === letters[index]);
+  }
+  return index === letters.length;
+}
+
+/** Scores `left` and `right` as two spellings of one name. */
+export function scoreSpelling(
+  left: ComparableName,
+  right: ComparableName,
+): number {
+  if (left.phoneticKey === right.phoneticKey) {
+    return RESEMBLANCE.homophone;
+  }
+  const length = Math.max(left.text.length, right.text.length);
+  if (length >= 4 && isWithinEditDistance(left.text, right.text, 1)) {
+    return RESEMBLANCE.homophone;
+  }
+  if (length >= 7 && isWithinEditDistance(left.text, right.text, 2)) {
+    return RESEMBLANCE.strong;
+  }
+  return removeVowels(left.phoneticKey) === removeVowels(right.phoneticKey)
+    ? RESEMBLANCE.moderate
+    : RESEMBLANCE.none;
+}
+
+/** Scores the shorter of `left` and `right` as a short form of the longer. */
+export function scoreShortForm(
+  { phoneticKey: left }: ComparableName,
+  { phoneticKey: right }: ComparableName,
+): number {
+  const [short, long] =
+    left.length <= right.length ? [left, right] : [right, left];
+  const stem = getStem(short);
+  const prefixLength = getCommonPrefixLength(short, long);
+  if (short.length < 2) {
+    return RESEMBLANCE.none;
+  }
+  // Viqui for Victoria, Noah for Manoah.
+  if (
+    long.startsWith(stem.slice(0, 4)) ||
+    (short.length >= 4 && long.includes(short))
+  ) {
+    return RESEMBLANCE.strong;
+  }
+  // Tildy for Matilda.
+  if (prefixLength >= 3 || (stem.length >= 3 && long.includes(stem))) {
+    return RESEMBLANCE.moderate;
+  }
+  // Gosha for Gordey, Dina for Delfina.
+  if (
+    (prefixLength >= 2 && short.length <= 4) ||
+    (prefixLength >= 1 && isSubsequence(stem, long))
+  ) {
+    return RESEMBLANCE.weak;
+  }
+  return prefixLength >= 2 ||
+    (short.length <= 4 && long.includes(short.slice(0, 2)))
+    ? RESEMBLANCE.slight
+    : RESEMBLANCE.none;
 }

@@ -2,34 +2,91 @@ import { matchName } from './match-name';
 import type { QueryToken } from './name-query';
 import {
   hasOverlap,
+  isSurname,
   listNameTerms,
+  type NameTerm,
   type SearchableResident,
 } from './name-terms';
-import { estimateCoincidence } from './resemblance';
+import { compareStatuses } from './rank-residents';
+import {
+  createComparableName,
+  RESEMBLANCE,
+  scoreShortForm,
+  scoreSpelling,
+} from './resemblance';
 
 const MAX_SIMILAR_COUNT = 5;
+const MAX_COMPARED_VARIANT_COUNT = 4;
+/** A resemblance to a variant of the token is indirect, so it counts for less. */
+const VARIANT_WEIGHT = 0.1;
 
+/** Returns the terms that an exact match of `tokens` leaves over, or none without such a match. */
+function listRemainingTerms(
+  terms: NameTerm[],
+  tokens: QueryToken[],
+): NameTerm[] {
+  const match = matchName(tokens, terms);
+  if (match?.tier !== 'exact') {
+    return [];
+  }
+  // After given names alone only a surname remains, and the reverse.
+  const isComplement = (term: NameTerm) =>
+    tokens.length === 0 ||
+    match.terms.some(other => isSurname(other) !== isSurname(term));
+  return terms.filter(
+    term => isComplement(term) && !hasOverlap(term, match.terms),
+  );
+}
+
+function createTermScorer(token: QueryToken): (term: NameTerm) => number {
+  const names = [
+    token,
+    ...token.variants.slice(0, MAX_COMPARED_VARIANT_COUNT),
+  ].map(({ text }) => createComparableName(text));
+  return term => {
+    const termName = createComparableName(term.text);
+    const scores = names.map((name, index) => {
+      const score = Math.max(
+        scoreSpelling(name, termName),
+        isSurname(term) ? RESEMBLANCE.none : scoreShortForm(name, termName),
+      );
+      return index === 0 ? score : score * VARIANT_WEIGHT;
+    });
+    return Math.max(...scores);
+  };
+}
+
+/**
+ * Returns the "Similar names": up to five `residents` who match all `tokens`
+ * but one exactly, and have a name that resembles the remaining token.
+ */
 export function findSimilarResidents<Item extends SearchableResident>(
   residents: Item[],
   tokens: QueryToken[],
 ): Item[] {
-  return residents
-    .filter(resident => {
-      const terms = listNameTerms(resident);
-      return tokens.some(token => {
-        const match = matchName(
-          tokens.filter(other => other !== token),
-          terms,
-        );
-        return (
-          match?.tier === 'exact' &&
-          terms.some(
-            term =>
-              !hasOverlap(term, match.terms) &&
-              estimateCoincidence(token.text, term.text) < 0.01,
-          )
-        );
-      });
+  const rankedResidents = tokens
+    .flatMap(token => {
+      const otherTokens = tokens.filter(other => other !== token);
+      const candidates = residents
+        .map(resident => ({
+          resident,
+          terms: listRemainingTerms(listNameTerms(resident), otherTokens),
+        }))
+        .filter(({ terms }) => terms.length > 0);
+      const minScore = Math.min(candidates.length, RESEMBLANCE.homophone);
+      const scoreTerm = createTermScorer(token);
+      return candidates
+        .map(({ resident, terms }) => ({
+          resident,
+          score: Math.max(...terms.map(scoreTerm)),
+        }))
+        .filter(({ score }) => score >= minScore);
     })
-    .slice(0, MAX_SIMILAR_COUNT);
+    .sort(
+      (left, right) =>
+        right.score - left.score ||
+        compareStatuses(left.resident, right.resident),
+    )
+    .map(({ resident }) => resident);
+  return [...new Set(rankedResidents)].slice(0, MAX_SIMILAR_COUNT);
 }

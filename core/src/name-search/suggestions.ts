@@ -1,5 +1,5 @@
 import { joinWords } from './fold-text';
-import type { NameMatch } from './match-name';
+import { isApproximate, type NameMatch } from './match-name';
 
 const MAX_SUGGESTION_COUNT = 5;
 
@@ -10,7 +10,7 @@ const MAX_SUGGESTION_COUNT = 5;
 export function createSuggestions(matches: NameMatch[]): string[] {
   const spellingsByText = new Map<string, string>();
   for (const { tier, terms } of matches) {
-    if (tier === 'variant' || tier === 'fuzzy') {
+    if (isApproximate(tier)) {
       const { text, spelling } = joinWords(terms);
       spellingsByText.set(text, spellingsByText.get(text) ?? spelling);
     }

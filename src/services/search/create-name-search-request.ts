@@ -14,8 +14,8 @@ function createVariantPairs(name: string): string[] {
   const tokens = parseNameQuery({ name, variants: [] });
   return [...new Set(tokens.map(({ text }) => text))]
     .flatMap(text =>
-      findNameVariants(text).map((variant, rank) => ({
-        pair: `${text}:${variant}`,
+      findNameVariants(text).map(({ spelling, appliesToSurnames }, rank) => ({
+        pair: `${text}:${spelling}${appliesToSurnames ? ':surname' : ''}`,
         rank,
       })),
     )

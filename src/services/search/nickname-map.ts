@@ -1,4 +1,4 @@
-import { foldText } from '@foyer/core';
+import { foldText, type NameVariant } from '@foyer/core';
 import { AFRICAN_NAMES } from './nicknames/african';
 import { ARABIC_NAMES } from './nicknames/arabic';
 import { CELTIC_NAMES } from './nicknames/celtic';
@@ -19,14 +19,21 @@ import { SOUTH_ASIAN_NAMES } from './nicknames/south-asian';
 import { SPANISH_NAMES } from './nicknames/spanish';
 import { TURKISH_AND_PERSIAN_NAMES } from './nicknames/turkish-persian';
 
-/** One entry a line: `canonical names: short forms`. A hyphen joins a double name. */
+const ROMANIZATION_LISTS = [
+  ARABIC_NAMES,
+  CHINESE_NAMES,
+  KOREAN_AND_JAPANESE_NAMES,
+];
+
+/**
+ * One entry a line: `canonical names: short forms`. A hyphen joins a double
+ * name. Romanizations and lines without short forms apply to surnames too.
+ */
 const NAME_LISTS = [
   ENGLISH_MALE_NAMES,
   ENGLISH_FEMALE_NAMES,
   SPANISH_NAMES,
-  ARABIC_NAMES,
-  CHINESE_NAMES,
-  KOREAN_AND_JAPANESE_NAMES,
+  ...ROMANIZATION_LISTS,
   SOUTH_ASIAN_NAMES,
   EAST_SLAVIC_NAMES,
   CENTRAL_EUROPEAN_NAMES,
@@ -45,17 +52,25 @@ const NAME_LISTS = [
 export interface NicknameEntry {
   canonicalNames: string[];
   shortForms: string[];
+  appliesToSurnames: boolean;
 }
 
 let entriesByKey: Map<string, NicknameEntry[]> | undefined;
 
 export function listNicknameEntries(): NicknameEntry[] {
-  return NAME_LISTS.flatMap(list => list.trim().split('\n')).map(line => {
-    const [canonicalNames = [], shortForms = []] = line
-      .split(': ')
-      .map(names => names.split(' '));
-    return { canonicalNames, shortForms };
-  });
+  return NAME_LISTS.flatMap(list =>
+    list
+      .trim()
+      .split('\n')
+      .map(line => {
+        const [canonicalNames = [], shortForms = []] = line
+          .split(': ')
+          .map(names => names.split(' '));
+        const appliesToSurnames =
+          shortForms.length === 0 || ROMANIZATION_LISTS.includes(list);
+        return { canonicalNames, shortForms, appliesToSurnames };
+      }),
+  );
 }
 
 /** Equates spellings such as Vicky, Vickie and Vikki, so that a list needs only one. */
@@ -82,17 +97,25 @@ function indexEntries(): Map<string, NicknameEntry[]> {
  * Returns the names that `name` may stand for, canonical names first. Two short
  * forms of one name are not variants of each other: Al does not give Bert.
  */
-export function findNameVariants(name: string): string[] {
+export function findNameVariants(name: string): Omit<NameVariant, 'text'>[] {
   // Indexed at the first search, to keep it out of the app's start.
   entriesByKey ??= indexEntries();
   const key = createSpellingKey(name);
   const hasKey = (other: string) => createSpellingKey(other) === key;
-  const entries = entriesByKey.get(key) ?? [];
-  const variants = [
+  const listSpellings = (entries: NicknameEntry[]) => [
     ...entries.flatMap(({ canonicalNames }) => canonicalNames),
     ...entries.flatMap(({ canonicalNames, shortForms }) =>
       canonicalNames.some(hasKey) ? shortForms : shortForms.filter(hasKey),
     ),
   ];
-  return [...new Set(variants)].filter(variant => foldText(variant) !== name);
+  const entries = entriesByKey.get(key) ?? [];
+  const surnames = listSpellings(
+    entries.filter(entry => entry.appliesToSurnames),
+  );
+  return [...new Set(listSpellings(entries))]
+    .filter(spelling => foldText(spelling) !== name)
+    .map(spelling => ({
+      spelling,
+      appliesToSurnames: surnames.includes(spelling),
+    }));
 }

@@ -1,4 +1,5 @@
 import {
+  compareMatches,
   compareTiers,
   isRankedAsCurrent,
   matchTierSchema,
@@ -17,28 +18,47 @@ import {
 import { createTierFilter } from './candidate-filters';
 
 const MAX_PAGES_PER_FILTER = 3;
-const UNREAD_PAGES: Page<NameCandidate> = { items: [], hasMore: true };
 
 type CandidateSource = Pick<HousingAdapter, 'findNameCandidates'>;
 type CandidateMatch = ResidentMatch<NameCandidate>;
 
-/** Reads pages of `filter` until the last one, the page cap, or `isSufficient`. */
-export async function readCandidates(
+function readPage(
   source: CandidateSource,
   filter: NameFilter,
-  isSufficient: (candidates: NameCandidate[]) => boolean = () => false,
-): Promise<Page<NameCandidate>> {
-  let { items, hasMore } = UNREAD_PAGES;
-  for (let count = 0; hasMore && count < MAX_PAGES_PER_FILTER; count += 1) {
-    const range = { offset: count * MAX_PAGE_SIZE, limit: MAX_PAGE_SIZE };
-    const page = await source.findNameCandidates(filter, range);
-    items = [...items, ...page.items];
-    hasMore = page.hasMore;
-    if (isSufficient(page.items)) {
-      break;
+  pageIndex: number,
+) {
+  return source.findNameCandidates(filter, {
+    offset: pageIndex * MAX_PAGE_SIZE,
+    limit: MAX_PAGE_SIZE,
+  });
+}
+
+export async function* readPages(
+  source: CandidateSource,
+  filter: NameFilter,
+  startIndex = 0,
+): AsyncGenerator<Page<NameCandidate>> {
+  for (let index = startIndex; index < MAX_PAGES_PER_FILTER; index += 1) {
+    const page = await readPage(source, filter, index);
+    yield page;
+    if (!page.hasMore) {
+      return;
     }
   }
-  return { items, hasMore };
+}
+
+function mergeCandidates(
+  matches: CandidateMatch[],
+  candidates: NameCandidate[],
+  tokens: QueryToken[],
+): CandidateMatch[] {
+  const matchedIds = new Set(matches.map(({ resident }) => resident.entryId));
+  const newCandidates = candidates.filter(
+    ({ entryId }) => !matchedIds.has(entryId),
+  );
+  return [...matches, ...rankResidents(newCandidates, tokens)].sort(
+    compareMatches,
+  );
 }
 
 /** True when no unread candidate of `tier` or below can outrank the first `limit` matches. */
@@ -65,28 +85,30 @@ export async function findMatches(
   tokens: QueryToken[],
   limit: number,
 ): Promise<Page<CandidateMatch>> {
-  const firstPage = await source.findNameCandidates(
+  const firstPage = await readPage(
+    source,
     createTierFilter(tokens, 'fuzzy'),
-    { offset: 0, limit: MAX_PAGE_SIZE },
+    0,
   );
   let matches = rankResidents(firstPage.items, tokens);
-  let { hasMore } = firstPage;
-  for (const tier of hasMore ? matchTierSchema.options : []) {
+  if (!firstPage.hasMore) {
+    return { items: matches, hasMore: false };
+  }
+
+  let hasMore = true;
+  for (const tier of matchTierSchema.options) {
     if (isLimitFilled(matches, tier, limit)) {
       return { items: matches, hasMore: true };
     }
-    ({ hasMore } = await readCandidates(
-      source,
-      createTierFilter(tokens, tier),
-      items => {
-        const all = [...matches.map(({ resident }) => resident), ...items];
-        matches = rankResidents(
-          [...new Map(all.map(item => [item.entryId, item])).values()],
-          tokens,
-        );
-        return isLimitFilled(matches, tier, limit);
-      },
-    ));
+    const filter = createTierFilter(tokens, tier);
+    const startIndex = tier === 'fuzzy' ? 1 : 0;
+    for await (const page of readPages(source, filter, startIndex)) {
+      matches = mergeCandidates(matches, page.items, tokens);
+      hasMore = page.hasMore;
+      if (isLimitFilled(matches, tier, limit)) {
+        break;
+      }
+    }
   }
   return { items: matches, hasMore };
 }

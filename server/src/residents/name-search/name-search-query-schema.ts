@@ -10,7 +10,7 @@ import { z } from 'zod';
 const variantSchema = z
   .string()
   .regex(
-    /^\p{L}[\p{L}\p{M}]{0,39}:\p{L}[\p{L}\p{M}' -]{0,39}$/u,
+    /^\p{L}[\p{L}\p{M}]{0,39}:\p{L}[\p{L}\p{M}' -]{0,39}(:surname)?$/u,
     'Expected a token:variant pair of names, such as bill:william',
   );
 

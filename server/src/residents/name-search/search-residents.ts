@@ -13,7 +13,7 @@ import type {
   NameCandidate,
 } from '../../housing/housing-adapter';
 import { createSimilarFilter } from './candidate-filters';
-import { findMatches, readCandidates } from './find-matches';
+import { findMatches, readPages } from './find-matches';
 
 type SearchAdapter = Pick<
   HousingAdapter,
@@ -37,11 +37,14 @@ async function searchCandidates(
   if (items.length > 0) {
     return { matches: items, similarCandidates: [], hasMore };
   }
-  const candidates = await readCandidates(adapter, createSimilarFilter(tokens));
+  const candidates: NameCandidate[] = [];
+  for await (const page of readPages(adapter, createSimilarFilter(tokens))) {
+    candidates.push(...page.items);
+  }
   // This wider filter also finds a name with both a typo and an accent after it.
-  const matches = rankResidents(candidates.items, tokens);
+  const matches = rankResidents(candidates, tokens);
   const similarCandidates =
-    matches.length > 0 ? [] : findSimilarResidents(candidates.items, tokens);
+    matches.length > 0 ? [] : findSimilarResidents(candidates, tokens);
   return { matches, similarCandidates, hasMore };
 }
 
