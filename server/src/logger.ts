@@ -7,7 +7,8 @@ import {
 
 /**
  * Omits the message and properties of `error`: parsers and HTTP clients put
- * their input there, which may be a token or a resident's details.
+ * their input there, which may be a token or a resident's details. Always log
+ * an error with a message of your own, or pino uses the error's.
  */
 function serializeError(error: unknown) {
   if (!(error instanceof Error)) {

@@ -11,10 +11,18 @@ try {
   const config = loadConfig(process.env);
   const logger = createLogger(config.logLevel);
   const server = await startServer(config, logger);
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async cause => {
-    logger[cause.err ? 'error' : 'info'](cause, 'Server is stopping');
-    await server.stop();
-  });
+  closeWithGrace(
+    {
+      delay: SHUTDOWN_TIMEOUT_MS,
+      logger: {
+        error: err => logger.error({ err }, 'Shutdown was not graceful'),
+      },
+    },
+    async ({ err, signal }) => {
+      logger[err ? 'error' : 'info']({ err, signal }, 'Server is stopping');
+      await server.stop();
+    },
+  );
   logger.info({ host: config.host, port: server.port }, 'Server is listening');
 } catch (error) {
   console.error(`Server failed to start. ${describeError(error)}`);

@@ -126,6 +126,7 @@ svg {
   align-items: center;
   margin: auto 12px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .message h1 {

@@ -8,7 +8,9 @@ export function parseInput<Output>(
 ): Output {
   const result = schema.safeParse(input);
   if (!result.success) {
-    throw new ApiError('invalid_request', describeIssues(result.error));
+    throw new ApiError('invalid_request', describeIssues(result.error), {
+      reason: 'Request parameters are invalid',
+    });
   }
   return result.data;
 }

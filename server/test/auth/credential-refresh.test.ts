@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { test } from 'node:test';
+import { startHttpServer } from '../../../dev/stack/http-server';
+import { PATHS } from '../support/resident-paths';
+import { startTestStack } from '../support/test-stack';
+
+/** Twice the size of the connection pool. */
+const RACING_REQUEST_COUNT = 20;
+
+const stack = await startTestStack();
+const { identityProvider } = stack.institutions.alder;
+
+function markRefreshDue() {
+  return stack.pool.query('UPDATE sessions SET refresh_due_at = now()');
+}
+
+async function signInWithRefreshDue() {
+  const director = await stack.signIn();
+  await markRefreshDue();
+  return director;
+}
+
+function sendRacingRequests(client) {
+  return Array.from({ length: RACING_REQUEST_COUNT }, () =>
+    client.get(PATHS.numberLookup),
+  );
+}
+
+// `upsertInstitution` would end the sessions.
+function setIssuer(issuer) {
+  return stack.pool.query(
+    `UPDATE institutions
+     SET settings = jsonb_set(settings, '{identityProvider,issuer}', $1)
+     WHERE id = 'alder'`,
+    [JSON.stringify(issuer)],
+  );
+}
+
+async function replaceProvider(context, listener) {
+  const { server, url, stop } = await startHttpServer({ listener });
+  context.after(stop);
+  await setIssuer(url);
+  return server;
+}
+
+const respondUnavailable = (_request, response) =>
+  response.writeHead(503).end();
+
+test('refreshes once when requests race on two instances', async context => {
+  const director = await signInWithRefreshDue();
+  const clients = [director, director.connectTo(await stack.startInstance())];
+  const recordGrant = context.mock.fn();
+  identityProvider.on('grant.success', recordGrant);
+
+  const responses = await Promise.all(clients.flatMap(sendRacingRequests));
+
+  assert.deepEqual([...new Set(responses.map(({ status }) => status))], [200]);
+  assert.equal(recordGrant.mock.callCount(), 1);
+});
+
+test('uses the rotated refresh token for the next refresh', async () => {
+  const director = await signInWithRefreshDue();
+  await director.get(PATHS.numberLookup);
+  await markRefreshDue();
+
+  const { status } = await director.get(PATHS.numberLookup);
+
+  assert.equal(status, 200);
+});
+
+test('gives 401 when the provider has revoked the refresh token', async () => {
+  const savedToken = once(identityProvider, 'refresh_token.saved');
+  const director = await signInWithRefreshDue();
+  const [refreshToken] = await savedToken;
+  await refreshToken.destroy();
+
+  const { status } = await director.get(PATHS.numberLookup);
+
+  assert.equal(status, 401);
+});
+
+test('gives 502 while the provider is down', async context => {
+  const director = await signInWithRefreshDue();
+  await replaceProvider(context, respondUnavailable);
+
+  const { status } = await director.get(PATHS.numberLookup);
+
+  assert.equal(status, 502);
+});
+
+test('keeps the session through an outage of the provider', async context => {
+  const director = await signInWithRefreshDue();
+  await replaceProvider(context, respondUnavailable);
+  await director.get(PATHS.numberLookup);
+  await setIssuer(identityProvider.issuer);
+
+  const { status } = await director.get(PATHS.numberLookup);
+
+  assert.equal(status, 200);
+});
+
+test('gives 504 to every racing request when the provider hangs', async context => {
+  const director = await signInWithRefreshDue();
+  const instanceUrl = await stack.startInstance({ upstreamTimeoutMs: 300 });
+  await replaceProvider(context, () => {});
+
+  const responses = await Promise.all(
+    sendRacingRequests(director.connectTo(instanceUrl)),
+  );
+
+  assert.deepEqual([...new Set(responses.map(({ status }) => status))], [504]);
+});
+
+test('serves another institution while a provider hangs', async context => {
+  const alder = await signInWithRefreshDue();
+  const northgate = await stack.signIn('director', 'northgate');
+  const provider = await replaceProvider(context, () => {});
+  const stalledRequests = sendRacingRequests(alder);
+  await once(provider, 'request');
+
+  const { status } = await Promise.race([
+    ...stalledRequests,
+    northgate.get(PATHS.numberLookup),
+  ]);
+  await alder.delete('/auth/session');
+  provider.closeAllConnections();
+  await Promise.all(stalledRequests);
+
+  assert.equal(status, 200);
+});
