@@ -15,7 +15,7 @@ import { createTables } from './starrez/create-tables';
 import { parseSelectBody } from './starrez/parse-select-body';
 import { runSelect } from './starrez/run-select';
 
-export { STARREZ_TOKENS } from './starrez/authentication';
+export { STARREZ_TOKENS } from './starrez/tokens';
 
 export const STARREZ_BASE_PATH = '/StarRezREST/services';
 

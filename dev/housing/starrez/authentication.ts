@@ -1,16 +1,9 @@
 import type { Request, RequestHandler } from 'express';
-import { TEST_LOGINS, type TestLogin } from '../../test-logins';
+import { TEST_LOGINS } from '../../test-logins';
 import { HttpError } from '../http-error';
 import { authorizeLogin } from '../staff-rights';
 import type { StarRezBehavior } from './behavior';
-
-/** The personal web-service token of each test login. */
-export const STARREZ_TOKENS: Record<TestLogin['username'], string> = {
-  director: 'starrez-token-director',
-  assistant: 'starrez-token-assistant',
-  desk: 'starrez-token-desk',
-  unauthorized: 'starrez-token-unauthorized',
-};
+import { STARREZ_TOKENS } from './tokens';
 
 function parseBasicCredentials(request: Request) {
   const encoded = request.get('authorization')?.match(/^Basic (.+)/)?.[1] ?? '';

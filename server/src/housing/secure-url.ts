@@ -2,13 +2,9 @@ import { z } from 'zod';
 
 const LOOPBACK_HOSTNAME_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
-export function isLoopbackUrl(url: URL): boolean {
-  return LOOPBACK_HOSTNAME_PATTERN.test(url.hostname);
-}
-
 function hasSecureTransport(value: string): boolean {
-  const url = new URL(value);
-  return url.protocol === 'https:' || isLoopbackUrl(url);
+  const { protocol, hostname } = new URL(value);
+  return protocol === 'https:' || LOOPBACK_HOSTNAME_PATTERN.test(hostname);
 }
 
 function hasNoCredentials(value: string): boolean {
