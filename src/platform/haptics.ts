@@ -1,14 +1,29 @@
-import { trigger } from 'react-native-haptic-feedback';
+import { trigger, triggerPattern } from 'react-native-haptic-feedback';
 import type { HapticEffect } from './app-dependencies';
 
-/** One, two and three pulses. `notificationWarning` has two, like `notificationSuccess`. */
-const FEEDBACK_TYPES = {
-  decode: 'impactMedium',
-  success: 'notificationSuccess',
-  warning: 'notificationError',
-} as const;
+/** Without this option, Android does not vibrate while the ringer is silenced. */
+const OPTIONS = { ignoreAndroidSystemSettings: true };
+
+const WARNING_DURATION_MS = 450;
 
 export function playHaptic(effect: HapticEffect): void {
-  // Without this option, Android does not vibrate while the ringer is silenced.
-  trigger(FEEDBACK_TYPES[effect], { ignoreAndroidSystemSettings: true });
+  switch (effect) {
+    case 'decode':
+      return trigger('impactMedium', OPTIONS);
+    case 'success':
+      return trigger('notificationSuccess', OPTIONS);
+    case 'warning':
+      // The built-in warning is two short pulses, like `notificationSuccess`.
+      return triggerPattern(
+        [
+          {
+            type: 'continuous',
+            time: 0,
+            duration: WARNING_DURATION_MS,
+            intensity: 1,
+          },
+        ],
+        OPTIONS,
+      );
+  }
 }
