@@ -1,4 +1,5 @@
-import { generateKeyPairSync, randomBytes } from 'node:crypto';
+import { generateKeyPair, randomBytes } from 'node:crypto';
+import { promisify } from 'node:util';
 import { Provider, type KoaContextWithOIDC } from 'oidc-provider';
 import { findAccount, findLogin } from './accounts';
 import { MemoryAdapter } from './memory-adapter';
@@ -19,10 +20,10 @@ interface IdentityProviderOptions {
   accessTokenTtlSeconds?: number;
 }
 
-function generateSigningKey() {
-  const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
-  return privateKey.export({ format: 'jwk' });
-}
+// On Node 20, exporting a key from generateKeyPairSync can deadlock with garbage collection.
+const { privateKey } = await promisify(generateKeyPair)('rsa', {
+  modulusLength: 2048,
+});
 
 /** Foyer is a first-party client of the campus, so there is no consent page. */
 async function createGrant({ oidc }: KoaContextWithOIDC) {
@@ -54,7 +55,7 @@ export function createIdentityProvider({
     claims: { profile: ['name', 'preferred_username', 'groups'] },
     conformIdTokenClaims: false,
     cookies: { keys: [randomBytes(32).toString('base64')] },
-    jwks: { keys: [generateSigningKey()] },
+    jwks: { keys: [privateKey.export({ format: 'jwk' })] },
     features: {
       devInteractions: { enabled: false },
       rpInitiatedLogout: { enabled: false },

@@ -6,7 +6,7 @@ import {
 } from '@foyer/core';
 import fetchCookie from 'fetch-cookie';
 import { parse as parseHtml } from 'node-html-parser';
-import { STARREZ_TOKENS } from '../housing/starrez-simulator';
+import { STARREZ_TOKENS } from '../housing/starrez/tokens';
 import { TEST_PASSWORD, type TestLogin } from '../test-logins';
 
 const TOKEN_LINK_PATH = '/auth/link';
