@@ -7,7 +7,6 @@ import {
   handleForegroundChange,
 } from '../../src/redux/thunks/lifecycle';
 import { enqueueLookup, runLookupNow } from '../../src/redux/thunks/lookups';
-import { createStateRepository } from '../../src/services/storage/state-repository';
 import {
   createFakeDependencies,
   createMemoryStorage,
@@ -38,7 +37,9 @@ class StoreHarness {
   }
 
   get storedRecords() {
-    return createStateRepository(this.storage).loadState().scanRecords;
+    return [...this.storage.entries]
+      .filter(([key]) => key.startsWith('scan/'))
+      .map(([, json]) => JSON.parse(json));
   }
 
   get requestedNumbers() {
