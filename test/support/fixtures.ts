@@ -74,3 +74,19 @@ export const kathrynAbara: Resident = {
 };
 
 export const UNKNOWN_NUMBER = '0099120';
+
+export const SHARED_NUMBER = '0045500';
+
+export const residentsWithSharedNumber: Resident[] = [
+  williamOrtiz,
+  { ...andreWallace, studentNumber: SHARED_NUMBER },
+  { ...kathrynAbara, studentNumber: SHARED_NUMBER },
+];
+
+/** Returns the settings that make `building` My building. */
+export function createBuildingSettings(building) {
+  return {
+    assignedBuildingId: building.id,
+    assignedBuildingName: building.name,
+  };
+}
