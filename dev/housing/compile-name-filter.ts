@@ -7,37 +7,55 @@ import type {
 
 type NamePredicate = (names: Pick<NameCandidate, NameField>) => boolean;
 
-const ANCHORS = {
-  equals: ['^', '$'],
-  startsWith: ['^', ''],
-  endsWith: ['', '$'],
-  contains: ['', ''],
-};
+const NAME_FIELDS: NameField[] = ['firstName', 'preferredName', 'lastName'];
 
-function escapePattern(value: string): string {
-  return value.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+function createPattern({ operator, value }: NameCondition): string {
+  const literal = value.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  return {
+    equals: `^${literal}$`,
+    startsWith: `^${literal}`,
+    endsWith: `${literal}$`,
+    contains: literal,
+  }[operator];
 }
 
-/** One regular expression per field and operator evaluates hundreds of `conditions` at once. */
-function compileAlternatives(conditions: NameCondition[]): NamePredicate[] {
-  const [first] = conditions;
-  if (!first) {
-    return [];
+function isLimitedToField(filter: NameFilter, field: NameField): boolean {
+  if ('field' in filter) {
+    return filter.field === field;
   }
-  const { field, operator } = first;
-  const isInGroup = (condition: NameCondition) =>
-    condition.field === field && condition.operator === operator;
-  const values = conditions
-    .filter(isInGroup)
-    .map(({ value }) => escapePattern(value));
-  const [start, end] = ANCHORS[operator];
-  const expression = new RegExp(`${start}(?:${values.join('|')})${end}`, 'i');
-  return [
-    ({ [field]: name }) => name !== undefined && expression.test(name),
-    ...compileAlternatives(
-      conditions.filter(condition => !isInGroup(condition)),
-    ),
-  ];
+  const operands = 'and' in filter ? filter.and : filter.or;
+  return operands.every(operand => isLimitedToField(operand, field));
+}
+
+/** AND becomes a sequence of lookaheads, and OR an alternation. */
+function createFieldPattern(filter: NameFilter): string {
+  if ('field' in filter) {
+    return createPattern(filter);
+  }
+  if ('or' in filter) {
+    return filter.or.map(createFieldPattern).join('|') || '(?!)';
+  }
+  const lookaheads = filter.and.map(
+    operand => `(?=.*(?:${createFieldPattern(operand)}))`,
+  );
+  return `^${lookaheads.join('')}`;
+}
+
+/** A filter has hundreds of conditions, so it runs as one expression, once per distinct name. */
+function compileFieldFilter(
+  filter: NameFilter,
+  field: NameField,
+): NamePredicate {
+  const expression = new RegExp(createFieldPattern(filter), 'is');
+  const resultsByName = new Map<string, boolean>();
+  return ({ [field]: name = '' }) => {
+    let isMatch = resultsByName.get(name);
+    if (isMatch === undefined) {
+      isMatch = expression.test(name.normalize('NFC'));
+      resultsByName.set(name, isMatch);
+    }
+    return isMatch;
+  };
 }
 
 /** Evaluates `filter` as a case-insensitive, accent-sensitive SQL collation does. */
@@ -47,9 +65,16 @@ export function compileNameFilter(filter: NameFilter): NamePredicate {
     return names => predicates.every(predicate => predicate(names));
   }
   const operands = 'or' in filter ? filter.or : [filter];
+  const listOperands = (field?: NameField) =>
+    operands.filter(
+      operand =>
+        NAME_FIELDS.find(other => isLimitedToField(operand, other)) === field,
+    );
   const predicates = [
-    ...compileAlternatives(operands.filter(operand => 'field' in operand)),
-    ...operands.filter(operand => !('field' in operand)).map(compileNameFilter),
+    ...NAME_FIELDS.map(field =>
+      compileFieldFilter({ or: listOperands(field) }, field),
+    ),
+    ...listOperands(undefined).map(compileNameFilter),
   ];
   return names => predicates.some(predicate => predicate(names));
 }

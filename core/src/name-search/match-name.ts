@@ -55,12 +55,13 @@ function matchToken(token: QueryToken, term: NameTerm): NameMatch | undefined {
     const wordCount = term.endIndex - term.startIndex;
     return createMatch('prefix', variantIndex >= 0 ? 1 : 1 + wordCount);
   }
-  if (variantIndex >= 0) {
-    return createMatch('variant', 3 + variantIndex / token.variants.length);
-  }
   const isCloseSpelling =
     term.text.length >= MIN_FUZZY_NAME_LENGTH &&
     isWithinEditDistance(token.text, term.text, 1);
+  if (variantIndex >= 0) {
+    const rankCost = (variantIndex + 1) / token.variants.length;
+    return createMatch('variant', isCloseSpelling ? 3 : 3 + rankCost);
+  }
   return isCloseSpelling ? createMatch('fuzzy', 5) : undefined;
 }
 

@@ -18,8 +18,9 @@ export interface QueryToken extends NameWord {
 }
 
 export function isSearchableName(name: string): boolean {
-  const letters = foldText(name).match(/[\p{L}\p{M}]/gu) ?? [];
-  return letters.length >= MIN_NAME_QUERY_LENGTH && splitWords(name).length > 0;
+  const letters =
+    joinWords(splitWords(name)).text.match(/[\p{L}\p{M}]/gu) ?? [];
+  return letters.length >= MIN_NAME_QUERY_LENGTH;
 }
 
 export function parseNameQuery({

@@ -1,4 +1,4 @@
-import { MIN_FUZZY_NAME_LENGTH, type QueryToken } from '@foyer/core';
+import { foldText, MIN_FUZZY_NAME_LENGTH, type QueryToken } from '@foyer/core';
 import { getAccentedLetters } from './accented-letters';
 import {
   matchAll,
@@ -10,7 +10,6 @@ import {
 } from './field-filters';
 
 const FUZZY_HEAD_LENGTH = 4;
-const TRANSPOSITION_LENGTH = 2;
 /** Shorter variants, such as "al", occur inside too many names for `contains`. */
 const MIN_CONTAINED_VARIANT_LENGTH = 4;
 
@@ -68,33 +67,49 @@ export function matchPrefix(
   );
 }
 
+/** A double name is selected by its last word, because its separator varies. */
 export function matchVariants({ variants }: QueryToken): FieldFilter {
-  return matchAny(
-    ...variants.map(({ text, spelling }) =>
-      matchValues(
-        text.length < MIN_CONTAINED_VARIANT_LENGTH ? 'equals' : 'contains',
-        [text, spelling],
-      ),
-    ),
+  const filters = variants.map(({ text, spelling }) => {
+    const lastWord = spelling.replace(/^.*[ -](?=\p{L})/u, '');
+    return matchValues(
+      text.length < MIN_CONTAINED_VARIANT_LENGTH ? 'equals' : 'contains',
+      [lastWord, foldText(lastWord)],
+    );
+  });
+  return matchAny(...filters);
+}
+
+/**
+ * One edit leaves the letters `before` it and `after` it intact. Either end of
+ * `after` suffices, so that an accent in the other end does not hide the name.
+ */
+function matchAroundEdit(before: string[], after: string[]): FieldFilter {
+  const fragmentLength = before.length > 0 ? 3 : 4;
+  const fragments = [
+    after.slice(0, fragmentLength),
+    after.slice(-fragmentLength),
+  ].map(letters => letters.join(''));
+  return matchAll(
+    ...(before.length > 0 ? [matchWordStart(before.join(''))] : []),
+    ...(after.length > 0 ? [matchValues('contains', fragments)] : []),
   );
 }
 
-/** One edit leaves the letters before it and the letters after it intact. */
+/** Covers an edit at each of the first letters of `token`; a later edit leaves them intact. */
 export function matchFuzzy({ text }: QueryToken): FieldFilter {
   const letters = [...text];
   if (letters.length < MIN_FUZZY_NAME_LENGTH - 1) {
     return matchAny();
   }
   // A token shorter than any fuzzy name can only have lost a letter.
-  const editLength =
-    letters.length < MIN_FUZZY_NAME_LENGTH ? 0 : TRANSPOSITION_LENGTH;
+  const editLength = letters.length < MIN_FUZZY_NAME_LENGTH ? 0 : 1;
   const head = letters.slice(0, FUZZY_HEAD_LENGTH);
-  const editsInHead = head.map((_letter, index) => {
-    const before = letters.slice(0, index).join('');
-    const after = letters.slice(index + editLength).join('');
-    return matchAll(
-      ...(before ? [matchWordStart(before)] : []),
-      ...(after ? [matchValues('contains', [after])] : []),
+  const editsInHead = head.map((letter, index) => {
+    const before = letters.slice(0, index);
+    const transposition = [...before, letters[index + 1], letter].join('');
+    return matchAny(
+      matchAroundEdit(before, letters.slice(index + editLength)),
+      matchWordStart(transposition + head.slice(index + 2).join('')),
     );
   });
   return matchAny(...editsInHead, matchWordStart(head.join('')));

@@ -1,6 +1,6 @@
 /** Polish, Czech, Slovak, South Slavic, Hungarian and Romanian names. */
 export const CENTRAL_EUROPEAN_NAMES = `
-agnieszka agata: aga
+agnieszka, agata: aga
 aleksander: olek alek
 aleksandra: ola
 alicja: ala
@@ -9,7 +9,7 @@ anna: ania anka anička
 antoni: antek
 arkadiusz: arek
 barbara: basia baśka
-bartłomiej bartosz: bartek
+bartłomiej, bartosz: bartek
 bolesław: bolek
 cezary: czarek
 dariusz: darek
@@ -62,9 +62,9 @@ tereza: terka
 václav: vašek venca
 vladimír: vláďa vlado
 aleksandar: saša aca aco sasho
-branislav branimir: branko bane
+branislav, branimir: branko bane
 dimitar: mitko
-dragoslav dragomir dragan: drago
+dragoslav, dragomir, dragan: drago
 đorđe djordje: đole djole
 georgi: gosho zhoro
 hristo: itso
@@ -72,7 +72,7 @@ ivan: ivo ivica
 jelena: jeca jela
 josip: joso joško
 ljubomir: ljubo
-milan miloš miodrag: mića miša mile
+milan, miloš, miodrag: mića miša mile
 nikola: niko nidža
 slobodan: boban sloba
 tomislav: tomo
@@ -103,7 +103,7 @@ dumitru: mitică
 gheorghe: gigi ghiță gică
 ion ioan: ionuț ionel nelu
 ioana: oana
-mihai mihaela: mișu miha
+mihai, mihaela: mișu miha
 nicolae: nicu
 ștefan: fane
 vasile: sile

@@ -68,19 +68,19 @@ svyatoslav sviatoslav: slava
 taisia taisiya: taya tasya
 tamara: toma
 tatiana tatyana tetiana tetyana: tanya tania
-timofei timofey tymofiy timur: tima
+timofei timofey tymofiy, timur: tima
 vadim vadym: vadik
-valentin valentina valentyna: valya
+valentin, valentina valentyna: valya
 valery valeriy valerii: valera
 valeria valeriya valeriia: lera
 varvara: varya
-vasily vasiliy vasilii vasyl vasilisa: vasya
+vasily vasiliy vasilii vasyl, vasilisa: vasya
 veronika: nika
 viktor: vitya
 viktoria viktoriya viktoriia victoria: vika
 vitaly vitaliy vitalii: vitalik
 vladimir volodymyr uladzimir: volodya vova vlad
-vladislav vladyslav vladislava: vlad vlada slava
+vladislav vladyslav, vladislava: vlad vlada slava
 vsevolod: seva
 vyacheslav viacheslav: slava slavik
 yakov iakov: yasha

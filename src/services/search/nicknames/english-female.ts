@@ -10,9 +10,9 @@ agatha: aggie
 agnes: aggie nessie nessa inez nancy
 aileen eileen: allie lena leenie
 alana alanna alaina alayna: lana lainey ali
-alberta albertine: bertie allie bert
+alberta, albertine: bertie allie bert
 alexandra alexandria: alex alexa lexi allie sandra sandy sasha xandra andra dria
-alexis alexa alexia: lexi lex alex
+alexis alexia, alexa: lexi lex alex
 alice: allie ali elsie lisa
 alicia alisha alycia: ali allie lisha licia lisa
 allison alison allyson alyson: allie ali al
@@ -30,11 +30,11 @@ ann anne anna: annie nan nancy nanny nana
 annabel annabelle annabella anabel: anna annie belle bella
 annalise anneliese: anna annie lise
 annette: annie nettie anna
-antoinette antonia: toni nettie netta ann tonya
+antoinette, antonia: toni nettie netta ann tonya
 arabella arabelle: bella belle ara
-ariana arianna ariel arielle ariella: ari aria ella
+ariana arianna, ariel arielle ariella: ari aria ella
 arlene: arly lena
-ashley ashleigh ashlee ashlyn: ash lee
+ashley ashlee ashleigh, ashlyn: ash lee
 athena: thena
 aubrey aubree: bree aubs
 audrey audra: dee audie
@@ -45,18 +45,18 @@ avery: ave
 barbara: barb barbie babs bobbie bab
 beatrice beatrix: bea trixie trisha trix
 belinda: belle linda lindy
-bernadette bernadine bernice: bernie detta bunny
+bernadette, bernadine, bernice: bernie detta bunny
 bertha: bertie birdie bert
 bethany: beth
 beverly beverley: bev
 blanche: bea
 brenda: bren brandy
-brianna briana breanna bryanna brielle: bri bree anna
-bridget bridgette brigid brigitte: bridie biddy bree brie
+brianna briana breanna bryanna, brielle: bri bree anna
+bridget bridgette brigitte brigid: bridie biddy bree brie
 brittany britney brittney: britt
 brooklyn brooklynn: brooke
 caitlin caitlyn kaitlyn kaitlin katelyn katelynn: kate katie cait kait
-calista calliope: callie
+calista, calliope: callie
 camille camilla camila: cami millie cam mila
 candace candice: candy dacey
 carissa: cari rissa
@@ -79,13 +79,13 @@ christina kristina cristina christiana: chris tina chrissy christy kristy
 christine kristine kristin kristen kirsten: chris chrissy christy tina kirsty
 clara clare claire: clary
 clarissa clarice: clara clare rissa cissy
-claudia claudette claudine: claud
+claudia claudine, claudette: claud
 clementine: clem clemmie tina
 cleopatra: cleo
 colette: coco lettie
 colleen: lena
 constance: connie
-cora coraline coralie corinne corinna: cori cora
+cora, coraline coralie, corinne corinna: cori cora
 cordelia: cordy delia
 cornelia: nelia nellie connie corny nelle
 courtney: court corky
@@ -103,12 +103,12 @@ delaney: laney del
 delilah: lila dell della lil
 delphine: del delphi
 denise: dee neecy
-desiree destiny: des desi
+desiree, destiny: des desi
 diana diane dianne: di didi
 dolores delores: lola dolly dee lolly dell della
 dominique: dom nikki
 donna: dona
-dora doris doreen: dorrie
+dora, doris, doreen: dorrie
 dorothy dorothea: dot dottie dolly dora thea dodie
 edith edythe: edie dee
 edna: edie
@@ -126,11 +126,11 @@ emily emilie emilee: em emmy emma millie mel
 emilia: emmy millie mia lia
 emma: em emmy
 emmeline emeline: em emma emmy millie lina
-emery emersyn: em emmy
+emery, emersyn: em emmy
 erica erika ericka: ricki
 ernestine: erna ernie tina
 estelle estella: stella essie
-esther hester: essie hetty etty
+esther, hester: essie hetty etty
 ethel: ettie
 eudora: dora
 eugenia: genie gina jenny
@@ -144,17 +144,17 @@ felicity felicia: flick fliss lissy fee
 fiona: fi
 florence: flo flossie flora florrie
 frances: fran frannie frankie fanny francie sis
-francesca francine: fran frankie frannie chessie
+francesca, francine: fran frankie frannie chessie
 frederica fredericka: freddie freda rickie
 gabrielle gabriella gabriela: gabby ella brie elle
 genevieve: gen jenny evie eve viv ginny
-georgia georgina georgiana georgette: georgie gina gigi
+georgia georgina georgiana, georgette: georgie gina gigi
 geraldine: gerry jerry dina
 gertrude: gertie trudy gert
 gillian jillian: jill gill
 gloria: glory
-grace gracelyn: gracie
-gwendolyn gwyneth guinevere: gwen wendy
+grace, gracelyn: gracie
+gwendolyn, gwyneth, guinevere: gwen wendy
 hailey haley hayley hailee haleigh: hails hay
 hannah hanna: han annie anna nan nanny
 harriet harriett: hattie hetty etta
@@ -170,8 +170,8 @@ isabel isabella isabelle isobel izabella: izzy bella belle isa issy ib tibbie ni
 isadora: izzy dora
 jacqueline jacquelyn jaclyn: jackie jacqui jack
 jane jayne: janie jenny jean jessie
-janet janice janelle janine: jan nettie jessie nell
-jasmine jasmin jazmin jazmine jazlyn: jaz jazzy jas mina
+janet, janice janine, janelle: jan nettie jessie nell
+jasmine jasmin jazmin jazmine, jazlyn: jaz jazzy jas mina
 jean jeanne: jeanie jane
 jeanette jeannette: jean nettie janet jessie
 jemima: mima jem
@@ -186,19 +186,19 @@ judith: judy jude jody juda
 julia julie: jules jill julie
 juliana julianna julianne: julie jules ana
 juliet juliette: jules julie etta
-june juniper: junie june
+june, juniper: junie june
 justine justina: tina
 karen karin: kari
 katelin katlyn: kate katie kay
 kathleen cathleen: kathy kate katie kath kit kitty lena kay
 katrina katarina catriona: kat trina kate katie
-kayla kaylee kayleigh kailey: kay
-kelly kelsey: kel kels
-kendra kennedy: kenny ken kay
+kayla kaylee kailey kayleigh: kay
+kelly, kelsey: kel kels
+kendra, kennedy: kenny ken kay
 kimberly kimberley: kim kimmy
 kylie kyleigh: ky
-latisha latoya: tish tisha toya
-laura lauren laurel lauryn: laurie lori ren lo
+latisha, latoya: tish tisha toya
+laura, lauren, laurel lauryn: laurie lori ren lo
 lavinia: vina vinnie viney
 leah lea: lee
 leilani: lani lei
@@ -209,9 +209,9 @@ lillian lilian liliana lilliana: lily lil lolly
 linda lynda: lindy lynn
 lindsay lindsey: linds lindy lynn
 loretta: retta etta lorrie
-lorraine lorelei: lori rainey rory
+lorraine, lorelei: lori rainey rory
 louise louisa: lou lulu lois eliza
-lucille lucia luciana: lucy lu lou cille
+lucille, lucia luciana: lucy lu lou cille
 lucinda: lucy cindy lu
 lucretia: creasy
 lydia: liddy
@@ -222,9 +222,9 @@ madeline madeleine madelyn madalyn: maddie lena maud madge
 madison madisyn maddison: maddie mads
 magdalene magdalena magdalen: magda maggie lena madge
 magnolia: maggie nola
-makayla mikayla michaela mikaela: kayla mickey mika
+makayla mikayla mikaela michaela: kayla mickey mika
 mallory: mal
-marcia marcella marsha: marcie
+marcia marsha, marcella: marcie
 margaret margarete marguerite: maggie meg peggy peg marge margie madge greta daisy rita margo molly maisie gretchen midge
 maria marie mariah: mia ria mary mimi
 marian marion marianne marianna: mary mari anna
@@ -241,7 +241,7 @@ maxine: max maxie
 mckenna makenna: kenna mac
 megan meghan meagan: meg meggie
 mehitabel: hetty mabel hitty
-melanie melody: mel mellie lanie lodi
+melanie, melody: mel mellie lanie lodi
 melinda: mel mindy linda lindy lynn
 melissa: mel missy lissa lisa milly
 meredith: merry mere
@@ -253,12 +253,12 @@ miriam: mimi mim miri mitzi
 michelle michele: shelly mickey chelle shell mitch
 monica monique: moni nikki mo
 morgan: mo
-nadine nadia: nada dee
+nadine, nadia: nada dee
 nancy: nan nance ann
 naomi: omi nomi
 natalie natalia nathalie: nat natty talia tally nettie
 natasha: tasha nat tash
-nicole nichole nicola nicolette: nikki nic cole nole
+nicole nichole nicola, nicolette: nikki nic cole nole
 noelle noelia: elle ellie
 nora norah: nonie
 octavia: tavia tave
@@ -267,7 +267,7 @@ ophelia: effie phelia lia
 pamela: pam pammy
 patience: pat patty
 patricia: pat patty trish tricia trisha patsy
-paula pauline paulina paulette: polly lina
+paula paulina pauline, paulette: polly lina
 pearl: pearlie
 penelope: penny nell pen poppy
 philippa: pippa pip phil
@@ -296,7 +296,7 @@ sarah sara: sally sadie sal
 savannah savanna: sav savvy vanna anna
 scarlett scarlet: letty scar
 selena selina celina celine: lena lina
-seraphina serafina serena serenity: sera fina rena
+seraphina serafina, serena, serenity: sera fina rena
 sharon: shari sherry shaz
 shannon: shan
 sheila: cecilia
@@ -320,11 +320,11 @@ thomasina: tommie tamsin
 tiffany: tiff tiffy
 trinity: trin
 ursula: sula ursa
-valerie valeria valentina: val
+valerie valeria, valentina: val
 vanessa: nessa ness van vanna
 veronica: ronnie vera nica vonnie ron
 victoria: vicky tori vic toria
-violet violette viola: vi lettie
+violet violette, viola: vi lettie
 virginia: ginny ginger virgie jenny gina
 vivian vivien vivienne viviana: viv vivi
 wilhelmina: mina minnie willa billie wilma willie
@@ -333,6 +333,6 @@ winifred winnifred: winnie freddie
 winona: nona winnie
 whitney: whit
 yolanda: yoli yoyo
-yvonne yvette: vonnie evie vonna
+yvonne, yvette: vonnie evie vonna
 zoe zoey zoie: zo
 `;

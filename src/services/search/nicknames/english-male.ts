@@ -32,30 +32,30 @@ arthur: art artie
 asher: ash
 ashton: ash
 atticus: atti
-augustus august augustine augustin: gus augie austin
+augustus august augustin augustine: gus augie austin
 austin austen: aus
 barnabas barnaby: barney
 bartholomew: bart barty bat barth mees
 baxter: bax
-beckett beckham: beck becks
-benedict bennett: ben benny
+beckett, beckham: beck becks
+benedict, bennett: ben benny
 benjamin: ben benny benji benjy jamie
-benson benton bentley: ben benny
+benson, benton, bentley: ben benny
 bernard barnard: bernie barney bern berney
-bertram bertrand: bert bertie
+bertram, bertrand: bert bertie
 bradford: brad ford brady
 bradley: brad lee
 braden brayden braeden: brady bray
 brandon branden: bran brand brandy
 braxton: brax
-brendan brendon brenden brennan: bren
+brendan brendon brenden, brennan: bren
 brenton: brent
-brian bryan bryant: bri
+brian bryan, bryant: bri
 broderick: brody brady rick ricky rod
 bryson: bryce
 byron: ron ronnie
 caleb kaleb: cal cale
-callum calum callan callahan: cal
+callum calum, callan callahan: cal
 calvin: cal vin vinny
 camden: cam
 cameron kameron camron: cam ron ronnie
@@ -66,7 +66,7 @@ cassius: cash cass
 cecil: cece
 cedric cedrick: ced rick ricky
 chadwick: chad
-chancellor chauncey: chance chan
+chancellor, chauncey: chance chan
 chandler: chan
 charles: charlie chuck chas chaz chip chick carl chucky
 chester: chet
@@ -79,7 +79,7 @@ cleveland: cleve
 clifford: cliff ford
 clifton: cliff tony
 clinton: clint
-coleman colton colby: cole colt col
+coleman, colton, colby: cole colt col
 colin collin: col cole
 connor conor conner: con
 conrad konrad: con connie kurt
@@ -88,7 +88,7 @@ cooper: coop
 cornelius: neil con connie corny niel
 curtis kurtis: curt
 cuthbert: bert
-cyrus cyril: cy
+cyrus, cyril: cy
 dalton: dal
 damian damien damon: dame
 daniel: dan danny dani
@@ -98,7 +98,7 @@ david: dave davey davy day
 declan: dec
 delbert: del bert
 demetrius: demi dee meech
-dennis denis dennison: den denny
+dennis denis, dennison: den denny
 derek derrick derick: rick ricky del eric
 desmond: des dez desi
 devin devon devan: dev
@@ -110,7 +110,7 @@ douglas: doug dougie
 dudley: dud
 duncan: dunk
 dustin: dusty
-dwayne duane dewayne: wayne
+dwayne dewayne duane: wayne
 dylan dillon: dyl
 ebenezer: eb eben ebbie ben
 edgar: ed eddie
@@ -124,7 +124,7 @@ elias: eli lias lee
 elijah: eli lige
 elisha: eli lish
 elliot elliott eliot: eli el
-ellsworth elwood: el woody
+ellsworth, elwood: el woody
 elmer: el
 emerson: em sonny
 emmanuel emanuel immanuel: manny manuel manu
@@ -141,19 +141,19 @@ ezekiel: zeke ez
 ezra: ez
 fabian: fab
 ferdinand: ferdie fred freddie nando
-fergus ferguson: fergie gus
-finley finlay finnegan finnian fintan: finn
-fitzgerald fitzpatrick: fitz gerry
+fergus, ferguson: fergie gus
+finley finlay, finnegan finnian, fintan: finn
+fitzgerald, fitzpatrick: fitz gerry
 fletcher: fletch
 francis: frank frankie fran
 franklin franklyn: frank frankie
 frederick frederic fredrick fredric: fred freddie fritz rick ricky erick derick
 gabriel: gabe gabby
 gareth: gaz gary
-garrett garret garrison garfield: gary gare rhett
+garrett garret, garrison, garfield: gary gare rhett
 geoffrey jeffrey jeffery: jeff geoff
 george: georgie geordie geo
-gerald gerard jerald: gerry jerry ged
+gerald jerald, gerard: gerry jerry ged
 gideon: gid
 gilbert: gil bert gib wilber
 gordon: gord gordy
@@ -164,14 +164,14 @@ griffin griffith: griff
 gustav gustave gustavus: gus
 hamilton: ham
 harold: hal harry
-harrison harris: harry
+harrison, harris: harry
 harvey: harv
 henry: hank harry hal hen
 herbert: herb herbie bert
 herman: harman dutch
 hezekiah: hez kiah hy
 hiram: hy
-horace horatio: horry
+horace, horatio: horry
 howard: howie hal ward
 hubert: hugh bert hub
 hudson: hud
@@ -179,14 +179,14 @@ hugh: hughie huey hugo
 humphrey: humph
 ian iain: john
 ignatius: iggy nace nate
-irving irvin irwin ervin erwin: irv erv
+irving irvin ervin, irwin erwin: irv erv
 isaac isaak izaak issac: ike zac zack izzy zeke
 isaiah: izzy zay ike
 isidore isadore: izzy dore
 israel: izzy
 jackson jaxon jaxson: jack jax
 jacob jakob: jake jay coby jaap
-jaden jayden jaiden jaylen jalen: jay
+jaden jayden jaiden, jaylen jalen: jay
 james: jim jimmy jamie jem jimbo jay
 jameson jamison: jamie james
 jared jarrod jarred: jerry jay
@@ -205,15 +205,15 @@ jordan jordon: jordy judd
 joseph josef: joe joey jos jody
 joshua: josh jos joe
 josiah: joe jos siah si
-judson judah: jud jude
-julian julien julius: jules jule
+judson, judah: jud jude
+julian julien, julius: jules jule
 junior: jr june junie
-justin justus: jus
-kendall kendrick: ken kenny rick
+justin, justus: jus
+kendall, kendrick: ken kenny rick
 kenneth: ken kenny kendrick
 kevin: kev
 kimball: kim
-kingsley kingston: king
+kingsley, kingston: king
 kyle kyler: ky
 lachlan: lachie lockie
 lafayette: fate laffie
@@ -223,9 +223,9 @@ landon: lan lanny
 lawrence laurence: larry laurie lon lonny lorne lorry lars
 lemuel: lem
 leland: lee
-lennox lennon: len lenny
+lennox, lennon: len lenny
 leonard: leo len lenny leon lineau
-leonidas leon: leo lee
+leonidas, leon: leo lee
 leopold: leo poldi
 leroy: lee roy
 lester: les
@@ -234,12 +234,12 @@ lincoln: link linc
 lionel: leo leon
 llewellyn: lew lyn
 louis lewis: lou louie lew
-lucas lukas lucius lucian: luke luc lou
+lucas lukas, lucius, lucian: luke luc lou
 luther: luke
 maddox: mads
 malachi: mal kai
 malcolm: mal mac malc
-marcus markus marc mark: marky marc mark
+marcus markus, marc mark: marky marc mark
 marshall: marsh
 martin martyn: marty mart
 marvin: marv
@@ -248,14 +248,14 @@ matthew mathew: matt matty thias
 matthias mathias: matt thias thys
 maurice morris: mo maury morey reece
 maverick: mav rick
-maximilian maximillian maximus maxwell maxim: max maxie
-melvin melville: mel
+maximilian maximillian, maximus maxim, maxwell: max maxie
+melvin, melville: mel
 mervin mervyn: merv
 michael micheal: mike mikey mick mickey micah mitch
 milton: milt
 mitchell mitchel: mitch
-montgomery montague: monty gum
-mortimer morton: mort morty
+montgomery, montague: monty gum
+mortimer, morton: mort morty
 moses: mo mose moss
 nathan: nate nat
 nathaniel nathanael: nate nat nathan natty than
@@ -274,7 +274,7 @@ oliver: ollie ol noll
 orlando: lando roland
 orville: orv
 oscar oskar: oz ozzy ossie
-oswald osborne osmond: oz ozzy waldo ossie
+oswald, osborne, osmond: oz ozzy waldo ossie
 otis: ode ote
 patrick: pat paddy patsy rick pate
 paul: paulie
@@ -286,8 +286,8 @@ philip phillip: phil pip flip
 phineas: finn phin
 prescott: scott scotty pres
 preston: pres
-quentin quinton quintin quincy: quinn quint
-randall randolph randal: randy rand dolph
+quentin quinton quintin, quincy: quinn quint
+randall randal, randolph: randy rand dolph
 raphael rafael: raph rafe ralph
 raymond raymund: ray
 reginald: reg reggie rex naldo renny
@@ -299,7 +299,7 @@ roderick: rod roddy rick ricky erick rory
 rodney: rod roddy
 roger rodger: rog rodge hodge rod
 roland rowland: rollie rolly lanny orlando
-roman romeo: rome
+roman, romeo: rome
 ronald: ron ronnie naldo
 roosevelt: rosie
 roscoe: ross
@@ -308,26 +308,26 @@ russell russel: russ rusty
 samson sampson: sam sonny
 samuel: sam sammy
 scott: scotty
-sean shawn shaun: shane
+sean shaun shawn: shane
 sebastian sebastien: seb sebby bastian bash baz
 seymour: sy morey
 sheldon shelton: shelly shel don tony
 sherman: sherm
 sidney: sid
-sigmund siegfried sigfrid: sig ziggy
+sigmund, siegfried sigfrid: sig ziggy
 silas: si
 simon simeon: si sim sion
 solomon: sol solly saul sal zolly
 spencer: spence
-stanley stanford: stan
+stanley, stanford: stan
 stephen steven stephan: steve stevie steph
 stuart stewart: stu stew
 sullivan: sully van
 sylvester: sly syl vester si sy
-terence terrence terrance terrell: terry tel
+terence terrence terrance, terrell: terry tel
 thaddeus: thad tad ted
 theodore: theo ted teddy
-theophilus theobald: theo ophi
+theophilus, theobald: theo ophi
 thomas tomas: tom tommy thom tam
 timothy: tim timmy
 tobias: toby bias
@@ -336,28 +336,28 @@ trenton: trent
 trevor: trev
 tristan tristen tristram: tris
 tucker: tuck
-tyler tyrone tyson tyrell tyrese: ty
+tyler, tyrone, tyson, tyrell, tyrese: ty
 ulysses: uly
 uriah: uri riah
 valentine: val felty
 vernon: vern
 victor viktor: vic
-vincent vinson: vince vin vinny vic
+vincent, vinson: vince vin vinny vic
 virgil: virg gil
 wallace: wally
 walter: walt wally wat
 washington: wash
 webster: webb
 wendell: dell
-wesley weston westley: wes west
+wesley westley, weston: wes west
 wilbur wilbert wilber: will willie bert
 wilfred wilfrid: wilf will willie fred
-willard willis wilson wilmer: will willie bill
+willard, willis, wilson, wilmer: will willie bill
 william: bill will billy willie liam wills
-winfield winston winthrop: win winnie
+winfield, winston, winthrop: win winnie
 woodrow: woody wood drew
 xavier zavier: xavi zay xav
 zachary zachery zackary zachariah zechariah: zach zack zak zacky zeke
-zebulon zebediah zebedee: zeb
+zebulon, zebediah, zebedee: zeb
 zedekiah: zed
 `;

@@ -6,7 +6,7 @@ anastasios: tasos
 angeliki aggeliki: kiki angela
 antonios: antonis tony
 apostolos: tolis
-aristotelis aristeidis: aris telis
+aristotelis, aristeidis: aris telis
 athanasios: thanasis thanos sakis nasos
 charalampos charalambos haralambos: babis haris lambros
 christos hristos: chris takis
@@ -24,7 +24,7 @@ eleni: lena nitsa
 emmanouil: manolis manos
 evangelia: litsa vangelio eva
 evangelos: vangelis
-fotios foteini fotini: fotis fofo
+fotios, foteini fotini: fotis fofo
 georgios: giorgos yorgos george
 georgia: gogo
 gerasimos: makis

@@ -1,9 +1,9 @@
 export const HEBREW_NAMES = `
 aharon: roni arik
-ariel aryeh: ari arik leib
+ariel, aryeh: ari arik leib
 avigail avigayil: avi gali
 avraham avram: avi avrumi rami
-batsheva elisheva: sheva shevy
+batsheva, elisheva: sheva shevy
 binyamin: beni bibi
 chaim haim hayim: hymie
 chana hana: chani
@@ -12,7 +12,7 @@ daniel: dani
 david dovid: dudu dudi dovi
 devorah dvora: devori debbie
 dov: dovi ber
-efraim efrat: efi
+efraim, efrat: efi
 ehud: udi
 eliezer elazar: eli lazer
 eliyahu: eli
@@ -24,8 +24,8 @@ michal: michi
 miryam: miri
 mordechai: moti motti mordy
 moshe: moishe moshiko
-nachman nachum: nachi
-netanel natan: nati
+nachman, nachum: nachi
+netanel, natan: nati
 rachel: racheli ruchi cheli
 refael: rafi
 reuven: ruvi

@@ -1,15 +1,15 @@
 export const ITALIAN_NAMES = `
 alberto umberto roberto: berto
-alessandra alessia: ale sandra
-alessandro alessio: ale sandro alex
+alessandra, alessia: ale sandra
+alessandro, alessio: ale sandro alex
 alfonso: fofò
 angelo: lino
-antonella antonietta: nella anto etta
+antonella, antonietta: nella anto etta
 antonio antonino: toni tonio nino totò tonino
 beatrice: bea bice
-benedetta benedetto: bene betta
+benedetta, benedetto: bene betta
 calogero: lillo
-carmelo carmela: melo melina
+carmelo, carmela: melo melina
 caterina: cate rina
 concetta: cettina tina titti
 cosimo: mino
@@ -19,9 +19,9 @@ donatella: dona
 edoardo: edo dado
 eleonora: ele nora
 elisabetta: betta elisa eli
-emanuele emanuela: manu lele
+emanuele, emanuela: manu lele
 enrico: rico chicco
-federico federica: fede chicca
+federico, federica: fede chicca
 ferdinando: nando
 filippo: pippo
 filomena: mena
@@ -30,10 +30,10 @@ francesco: franco checco ciccio cesco fra
 gabriele: gabri lele
 gaetano: tano
 gennaro: rino
-giacomo jacopo: mino lapo
+giacomo, jacopo: mino lapo
 gianluca: gian luca
 giambattista: titta
-giorgio giorgia: gio
+giorgio, giorgia: gio
 giovanna: gianna vanna
 giovanni: gianni nanni vanni gio nino
 giulia giuliana: giuli giulietta
@@ -42,27 +42,27 @@ giuseppina: pina giusy
 guglielmo: elmo
 leonardo: leo nardo
 lorenzo: renzo enzo lollo
-ludovico ludovica: ludo vico
+ludovico, ludovica: ludo vico
 luigi: gigi gino
 luigia: gina
 maddalena: lena
 margherita: rita marghe
-massimiliano massimo: max massi
-matteo mattia: teo
+massimiliano, massimo: max massi
+matteo, mattia: teo
 michele: lino miki
-nicola niccolò nicolò: nico cola
+nicola, niccolò nicolò: nico cola
 pasquale: lino
 pietro: piero pierino
-raffaele raffaella: raffa lello lella
+raffaele, raffaella: raffa lello lella
 riccardo: ricky
 rosario: saro
 salvatore: salvo totò turi tore sal
 sebastiano: seba iano
-simone simona: simo
-stefano stefania: ste stefi
+simone, simona: simo
+stefano, stefania: ste stefi
 tommaso: maso tommi
-valentino valentina: vale tino tina
+valentino, valentina: vale tino tina
 vincenzo: enzo vince cenzo
 vincenza: enza
-vittorio vittoria: vito vitto
+vittorio, vittoria: vito vitto
 `;

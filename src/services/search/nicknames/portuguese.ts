@@ -3,7 +3,7 @@ alexandre: xande xandre xano alê
 alexandra: xana
 ana: aninha
 antónio antônio: tó toninho tonho tom tonico
-beatriz bianca: bia
+beatriz, bianca: bia
 benedito: dito bené
 bernardo: bê
 bruna: bru
@@ -14,7 +14,7 @@ conceição: são ceição
 aparecida: cida
 eduarda: duda
 eduardo: dudu edu du
-fabiana fábio: fabi
+fabiana, fábio: fabi
 fátima: fafá
 fernanda: nanda fê
 filipa: pipa
@@ -24,8 +24,8 @@ francisco: chico xico kiko chiquinho
 frederico: fred
 giovana giovanna: gi gio
 guilherme: gui
-gustavo augusto: guga guto gu
-helena madalena: lena leninha
+gustavo, augusto: guga guto gu
+helena, madalena: lena leninha
 heloísa: helô
 henrique: rique
 isabel isabela: bel isa bela belinha
@@ -37,16 +37,16 @@ júlia juliana: ju juju
 larissa: lari
 letícia: lê lelê
 luís luiz: lula luisinho
-luísa luiza luciana: lu
+luísa luiza, luciana: lu
 manuel manoel: mané manel neco nelo
 margarida: guida
 matheus mateus: teus
 patrícia: pati tita
 paulo: paulinho
 pedro: pedrinho
-rafael rafaela: rafa rafinha
+rafael, rafaela: rafa rafinha
 raimundo: mundinho
-renata renato: rê
+renata, renato: rê
 ricardo: cadinho kaká
 rodrigo: digo
 sebastião: tião

@@ -1,7 +1,7 @@
 export const SPANISH_NAMES = `
 adolfo: fito
-adrián adriana: adri
-agustín agustina: agus tino tina guti
+adrián, adriana: adri
+agustín, agustina: agus tino tina guti
 alberto: beto berto tito
 alejandra: ale alex jandra sandra
 alejandro: ale alex jandro jano alejo
@@ -11,8 +11,8 @@ alicia: licha ali
 álvaro: alvarito varo
 ana: anita
 andrés: andresito andy
-ángel ángela ángeles: gelo angelito angelita geli
-antonia antonella: toña toñi anto
+ángel ángeles, ángela: gelo angelito angelita geli
+antonia, antonella: toña toñi anto
 antonio: toño toni tono tony
 araceli: cheli ara
 armando: mando
@@ -22,8 +22,8 @@ bautista: bauti
 beatriz: bea beti ticha
 benjamín: benja
 bernardo: berna nardo
-camila camilo: cami mila milo
-candelaria candela: cande
+camila, camilo: cami mila milo
+candelaria, candela: cande
 carlos: carlitos charly lito caloy
 carmen: carmencita carmina menchu mamen
 carolina: caro lina
@@ -32,7 +32,7 @@ cecilia: ceci chila
 concepción: concha conchita conchi
 constanza: coni cony
 consuelo: chelo
-cristina cristian: cris
+cristina, cristian: cris
 cristóbal: cris tobal
 dolores: lola loli lolita
 eduardo: lalo edu guayo
@@ -43,7 +43,7 @@ ernesto: neto
 esperanza: espe pera lancha
 esteban: tebi
 estefanía: estefi fani tefi
-eugenia eugenio: euge geno queña
+eugenia, eugenio: euge geno queña
 ezequiel: eze cheque
 facundo: facu
 federico: fede quico lico
@@ -53,7 +53,7 @@ fernando: fer nando nano
 florencia: flor
 francisca: paca paquita pancha fran
 francisco: paco pancho fran curro cisco kiko chico paquito frank
-gabriel gabriela: gabi gabo
+gabriel, gabriela: gabi gabo
 gerardo: gera lalo
 gonzalo: gonza chalo gonzo
 graciela: chela
@@ -62,7 +62,7 @@ guadalupe: lupe lupita pita guada
 guillermo: memo guille willy
 gustavo: tavo gus
 héctor: teto tito
-humberto gilberto norberto rigoberto heriberto: beto berto
+humberto, gilberto, norberto, rigoberto, heriberto: beto berto
 ignacio: nacho iñaki
 ignacia: nacha
 inmaculada: inma
@@ -88,7 +88,7 @@ juan-pablo: juampa juampi
 juana: juanita juani nita
 julieta: juli
 lautaro: lauti
-leonardo leonel leandro: leo
+leonardo, leonel, leandro: leo
 leopoldo: polo
 leticia: leti
 lorena: lore
@@ -101,7 +101,7 @@ macarena: maca
 magdalena: magda malena
 manuel: manolo manu lolo meme manny
 manuela: manu manoli
-marcela marcelo: marce chelo
+marcela, marcelo: marce chelo
 margarita: marga rita mago
 maría: mari maruja marita
 maría-del-carmen: maricarmen mamen
@@ -116,7 +116,7 @@ martín: tincho
 mateo: teo
 matías: mati
 mauricio: mau
-maximiliano máximo: maxi max
+maximiliano, máximo: maxi max
 mercedes: merche meche mercy
 miguel: migue miguelito miki
 montserrat monserrat: montse monse
@@ -125,7 +125,7 @@ nicolás: nico colás
 octavio: tavo
 osvaldo oswaldo: valdo ozzy
 pablo: pablito
-patricia patricio: pati pato
+patricia, patricio: pati pato
 paula paulina paola: pau pao
 pedro: perico pedrito
 pilar: pili
@@ -152,7 +152,7 @@ susana: susi
 teresa: tere teresita
 tomás: tomi
 trinidad: trini
-valentina valeria valentín: vale
+valentina, valeria, valentín: vale
 verónica: vero
 vicente: chente
 victoria: vicky toya

@@ -1,7 +1,7 @@
 /** Turkish, Persian, Armenian and Georgian names. */
 export const TURKISH_AND_PERSIAN_NAMES = `
 abdullah: apo
-alparslan alperen: alp
+alparslan, alperen: alp
 fatma: fatoş
 hüseyin: hüso
 ibrahim: ibo
@@ -11,12 +11,12 @@ mustafa: mıstık musti
 süleyman: sülo
 zeynep: zeyno
 alireza: ali reza
-amirhossein amirali: amir
+amirhossein, amirali: amir
 dariush daryush darius: dari
 esfandiar: esi
-farzaneh farzad: fari
+farzaneh, farzad: fari
 fereydoun fereidoon faridun: feri
-gholamreza hamidreza mohammadreza: reza
+gholamreza, hamidreza, mohammadreza: reza
 golnaz golnar: goli
 jamshid jamshed: jami
 khashayar: khashi
@@ -28,10 +28,10 @@ mohammad: mamad
 morteza murtaza mortaza: mori
 nazanin: nazi naz
 niloufar niloofar nilufar nilüfer: nilou
-parisa parvaneh: pari
+parisa, parvaneh: pari
 shahrzad shahrazad: sherry
 shirin shireen şirin
-siavash siyavash siamak: sia
+siavash siyavash, siamak: sia
 soraya sorayya suraya süreyya
 yasaman yasamin: yasi
 harutyun: harut

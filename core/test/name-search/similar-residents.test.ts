@@ -1,0 +1,75 @@
+import { findSimilarResidents } from '../../src';
+import { createResidents, createTokens } from './search-fixtures';
+
+const otherSmiths = createResidents(...Array(200).fill('Olga/Smith'));
+
+test.each([
+  ['Jhon Smith', 'John/Smith'],
+  ['Jhon', 'John/Smith'],
+  ['Yousseph Haddad', 'Yusef/Haddad'],
+  ['Viqui Kelley', 'Victoria/Kelley'],
+  ['Tildy Wren', 'Matilda/Wren'],
+  ['Ramoncito Vega', 'Ramón/Vega'],
+  ['William Thakerey', 'William/Thackeray'],
+])('%p is similar to %p', (query, label) => {
+  const residents = createResidents(label);
+
+  expect(findSimilarResidents(residents, createTokens(query))).toEqual(
+    residents,
+  );
+});
+
+test.each([
+  ['an unrelated given name', 'Molly Drennan', 'Peter/Drennan'],
+  ['a surname that only starts alike', 'Antonio Colbeth', 'Antonio/Cole'],
+  ['two unmatched tokens', 'Jhon Smiht', 'John/Smith'],
+  [
+    'a surname token that resembles the preferred name',
+    'Bennett Bentz',
+    'Bennett/Tobon/Ben',
+  ],
+])('lists nobody for %s', (_reason, query, label) => {
+  const residents = createResidents(label);
+
+  expect(findSimilarResidents(residents, createTokens(query))).toEqual([]);
+});
+
+test('ignores a loose resemblance when many residents share the other name', () => {
+  const residents = [...otherSmiths, ...createResidents('Matilda/Smith')];
+
+  expect(findSimilarResidents(residents, createTokens('Tildy Smith'))).toEqual(
+    [],
+  );
+});
+
+test('keeps a single edit however many residents share the other name', () => {
+  const residents = [...otherSmiths, ...createResidents('John/Smith')];
+
+  const similar = findSimilarResidents(residents, createTokens('Jhon Smith'));
+
+  expect(similar).toMatchObject([{ firstName: 'John' }]);
+});
+
+test('lists a name that resembles a variant of the token', () => {
+  const residents = createResidents('Margarita/Vega');
+  const tokens = createTokens('Peggy Vega', 'peggy:margaret');
+
+  expect(findSimilarResidents(residents, tokens)).toEqual(residents);
+});
+
+test('lists the closest resemblance first', () => {
+  const residents = createResidents('Victoria/Kelley', 'Vicky/Kelley');
+
+  const similar = findSimilarResidents(residents, createTokens('Viqui Kelley'));
+
+  expect(similar).toMatchObject([
+    { firstName: 'Vicky' },
+    { firstName: 'Victoria' },
+  ]);
+});
+
+test('lists at most five residents', () => {
+  expect(
+    findSimilarResidents(otherSmiths, createTokens('Ogla Smith')),
+  ).toHaveLength(5);
+});
