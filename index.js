@@ -3,7 +3,6 @@ import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { registerHeadlessTask } from './src/platform/background-scheduler';
 import { createNativeDependencies } from './src/platform/native-dependencies';
-import { connectivityChanged } from './src/redux/slices/device-slice';
 import { createAppStore } from './src/redux/store';
 import { runBackgroundTask } from './src/redux/thunks/lifecycle';
 
@@ -12,12 +11,6 @@ const dependencies = createNativeDependencies();
 // Android runs the headless task and the UI in one JavaScript runtime. With a
 // store each, they could run a job twice and overwrite each other's records.
 const store = createAppStore(dependencies);
-
-// The headless task mounts no App to report connectivity, and would count each
-// offline run as a failed attempt.
-dependencies.connectivity.subscribe(isConnected =>
-  store.dispatch(connectivityChanged(isConnected)),
-);
 
 function Root() {
   return <App dependencies={dependencies} store={store} />;

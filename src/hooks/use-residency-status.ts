@@ -5,9 +5,9 @@ import {
 } from '@foyer/core';
 import { selectSettings } from '../redux/slices/settings-slice';
 import { useStoreSelector } from '../redux/store-hooks';
-import { getToday } from '../services/format/dates';
+import { useToday } from './use-today';
 
 export function useResidencyStatus(resident: Resident): ResidencyStatus {
   const { assignedBuildingId } = useStoreSelector(selectSettings);
-  return getResidencyStatus(resident, assignedBuildingId, getToday());
+  return getResidencyStatus(resident, assignedBuildingId, useToday());
 }

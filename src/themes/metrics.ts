@@ -33,7 +33,7 @@ export const sizes = {
   emblemLarge: 88,
   minTextColumn: 92,
   portraitSmall: 144,
-  portrait: 196,
+  portrait: 184,
   scanFeedbackShort: 108,
   scanFeedback: 196,
   dialogWidth: 420,

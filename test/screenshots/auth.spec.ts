@@ -15,7 +15,7 @@ import { restartWithScans } from './stored-scans';
 for (const [response, text] of [
   ['loading', 'Welcome to Foyer'],
   ['offline', 'No connection'],
-  ['captivePortal', 'The network got in the way'],
+  ['captivePortal', 'Something is blocking'],
   ['empty', 'No institutions yet'],
 ] as const) {
   test(`institution picker: ${response}`, async ({ page }) => {

@@ -38,7 +38,7 @@ test('name search', async ({ page }) => {
   await captureScreen(page, 'search-name-suggestions', 'Kathryn Abara');
   await overrideResponse(page, '/residents', 'loading');
   await searchByName(page, 'Kathrin A');
-  await captureScreen(page, 'search-name-loading-next', 'Loading');
+  await captureScreen(page, 'search-name-loading-next', 'Searching');
   await searchByName(page, 'Wolfes');
   await captureScreen(page, 'search-name-long', 'Wolfeschlegelstein');
   await searchByName(page, 'Wilbur Thackeray');

@@ -4,6 +4,7 @@ const PADDED_DIGIT_COUNT = 16;
 function createSortKey(name: string): string {
   return name
     .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .replace(/\d+/g, digits => digits.padStart(PADDED_DIGIT_COUNT, '0'));
 }

@@ -4,7 +4,6 @@ interface ErrorBoundaryProps extends PropsWithChildren {
   Fallback: ComponentType<{ onRetry(): void }>;
 }
 
-/** Discards the error itself, whose message could hold resident details. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps> {
   override state = { hasError: false };
 

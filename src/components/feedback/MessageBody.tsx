@@ -23,7 +23,7 @@ export function MessageBody({
         size={isCompact ? sizes.emblem : sizes.emblemLarge}
       />
       <ThemedText
-        role="heading"
+        headingLevel={1}
         variant="heading"
         isCentered
         style={styles.title}

@@ -31,14 +31,15 @@ const APPEARANCES = {
   rateLimited: { icon: ClockIcon, tone: 'warning' },
   server: { icon: CloudOffIcon, tone: 'danger' },
   signInRequired: { icon: LockIcon, tone: 'warning' },
-  timeout: { icon: WifiOffIcon, tone: 'warning' },
   unauthorized: { icon: LockIcon, tone: 'warning' },
 } as const;
 
 export function describeFailure(
   t: TFunction,
-  kind: ApiErrorKind,
+  errorKind: ApiErrorKind,
 ): MessageContent {
+  // Android reports a timeout as a network error, so both have one message.
+  const kind = errorKind === 'timeout' ? 'network' : errorKind;
   return {
     ...APPEARANCES[kind],
     title: t(`failure.${kind}.title`),

@@ -1,6 +1,11 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import {
+  ActivityIndicator,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { radii, sizes, spacing } from '../../themes/metrics';
 import {
@@ -25,12 +30,14 @@ interface SearchFieldProps extends Pick<
   label: string;
   value: string;
   errorMessage?: string;
+  isLoading?: boolean;
   onChangeText(text: string): void;
 }
 
 export function SearchField({
   label,
   errorMessage,
+  isLoading,
   ...inputProps
 }: SearchFieldProps) {
   const { t } = useTranslation();
@@ -55,15 +62,26 @@ export function SearchField({
           Boolean(errorMessage) && styles.invalid,
         ]}
       >
-        <Icon icon={SearchIcon} />
+        {isLoading ? (
+          <ActivityIndicator
+            aria-label={t('searching')}
+            color={palette.success}
+            style={styles.spinner}
+          />
+        ) : (
+          <Icon icon={SearchIcon} />
+        )}
         <TextInput
           ref={inputRef}
           aria-label={label}
           placeholder={label}
           placeholderTextColor={palette.textMuted}
-          cursorColor={palette.success}
+          selectionColor={palette.primary}
           keyboardAppearance={colorScheme}
-          enterKeyHint="search"
+          // On the iOS number pad, a return key type adds a toolbar.
+          enterKeyHint={
+            inputProps.inputMode === 'numeric' ? undefined : 'search'
+          }
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           // The keyboard and autofill must not learn residents' names.
           autoCapitalize="none"
@@ -108,6 +126,7 @@ const useStyles = createThemedStyles(palette => ({
   },
   focused: { borderColor: palette.success },
   invalid: { borderColor: palette.danger },
+  spinner: { width: sizes.icon },
   input: {
     flex: 1,
     alignSelf: 'stretch',

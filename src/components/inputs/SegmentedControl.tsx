@@ -37,8 +37,7 @@ export function SegmentedControl<Value extends string | number>({
                 color={isSelected ? 'text' : 'textMuted'}
                 isBold={isSelected}
                 isCentered
-                numberOfLines={1}
-                adjustsFontSizeToFit
+                isFitted
               >
                 {getOptionLabel(option)}
               </ThemedText>

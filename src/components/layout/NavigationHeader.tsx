@@ -33,7 +33,7 @@ export function NavigationHeader({
         />
       )}
       <ThemedText
-        role="heading"
+        headingLevel={1}
         variant="row"
         isCentered
         numberOfLines={1}

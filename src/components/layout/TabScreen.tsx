@@ -18,10 +18,9 @@ export function TabScreen({ title, action, children }: TabScreenProps) {
       <SessionBanner />
       <View style={styles.header}>
         <ThemedText
-          role="heading"
+          headingLevel={1}
           variant="title"
-          numberOfLines={1}
-          adjustsFontSizeToFit
+          isFitted
           style={layoutStyles.fill}
         >
           {title}

@@ -34,12 +34,7 @@ export function SwipeToDelete({
       {isSwiped && (
         <Touchable onPress={onDelete} style={styles.button}>
           <Icon icon={TrashIcon} color="background" />
-          <Caption
-            color="background"
-            isBold
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <Caption color="background" isBold isFitted>
             {t('action.delete')}
           </Caption>
         </Touchable>

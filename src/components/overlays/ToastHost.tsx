@@ -90,7 +90,7 @@ const useStyles = createThemedStyles(palette => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
-    backgroundColor: palette.text,
+    backgroundColor: palette.toast,
     pointerEvents: 'none',
   },
 }));

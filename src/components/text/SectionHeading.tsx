@@ -4,7 +4,7 @@ import { Caption } from './Caption';
 
 export function SectionHeading({ title }: { title: string }) {
   return (
-    <Caption role="heading" isBold style={styles.heading}>
+    <Caption headingLevel={2} isBold style={styles.heading}>
       {title}
     </Caption>
   );

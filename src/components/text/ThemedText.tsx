@@ -13,6 +13,9 @@ interface ThemedTextProps extends TextProps {
   color?: ColorName;
   isBold?: boolean;
   isCentered?: boolean;
+  /** Shrinks the text to fit one line. */
+  isFitted?: boolean;
+  headingLevel?: 1 | 2;
 }
 
 export function ThemedText({
@@ -20,16 +23,25 @@ export function ThemedText({
   color = 'text',
   isBold,
   isCentered,
+  isFitted,
+  headingLevel,
   style,
   ...textProps
 }: ThemedTextProps) {
   const palette = usePalette();
+  const { lineHeight, ...font } = typography[variant];
   return (
     <Text
+      role={headingLevel && 'heading'}
+      aria-level={headingLevel}
+      adjustsFontSizeToFit={isFitted}
+      numberOfLines={isFitted ? 1 : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
-        typography[variant],
+        font,
+        // With a line height, iOS shrinks fitted text far more than it needs to.
+        !isFitted && { lineHeight },
         { color: palette[color] },
         isBold && styles.bold,
         isCentered && styles.centered,

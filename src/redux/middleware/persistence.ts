@@ -14,9 +14,10 @@ const isSessionWrite = isAnyOf(sessionStarted, sessionExpired);
 function persistAction(
   repository: StateRepository,
   action: unknown,
-  { session, settings }: RootState,
+  { scans, session, settings }: RootState,
 ) {
-  if (isScanWrite(action)) {
+  // The reducer ignores an update to a record that was removed.
+  if (isScanWrite(action) && scans.includes(action.payload)) {
     repository.saveScanRecord(action.payload);
   } else if (scansRemoved.match(action)) {
     action.payload.forEach(repository.removeScanRecord);

@@ -3,13 +3,14 @@ import { stateRestored } from '../actions';
 
 interface DeviceState {
   storageStatus: 'opening' | 'open' | 'unavailable';
-  isConnected: boolean;
+  /** Null until the first report; the headless task never gets one. */
+  isConnected: boolean | null;
   isForeground: boolean;
 }
 
 const initialState: DeviceState = {
   storageStatus: 'opening',
-  isConnected: true,
+  isConnected: null,
   isForeground: true,
 };
 

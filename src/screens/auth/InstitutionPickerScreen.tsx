@@ -28,15 +28,16 @@ export function InstitutionPickerScreen({
             <Icon icon={DoorOpenIcon} color="onPrimary" size={sizes.logoIcon} />
           </View>
         )}
-        <ThemedText
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <ThemedText headingLevel={1} variant="title" isFitted>
           {t('institutions.title')}
         </ThemedText>
-        <ThemedText color="textMuted">{t('institutions.subtitle')}</ThemedText>
+        <ThemedText color="textMuted" isFitted={isShortScreen}>
+          {t(
+            isShortScreen
+              ? 'institutions.shortSubtitle'
+              : 'institutions.subtitle',
+          )}
+        </ThemedText>
       </View>
       <FilterableList
         query={institutionsQuery}

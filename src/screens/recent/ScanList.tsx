@@ -5,6 +5,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { SectionHeading } from '../../components/text/SectionHeading';
+import { useToday } from '../../hooks/use-today';
 import { formatDay } from '../../services/format/dates';
 import type { ScanRecord } from '../../services/storage/stored-schemas';
 import { ScanRow } from './ScanRow';
@@ -21,6 +22,7 @@ function formatDayHeading(t: TFunction, timestamp: number): string {
 
 export function ScanList({ records }: { records: ScanRecord[] }) {
   const { t } = useTranslation();
+  const today = useToday();
 
   // Each row decides its own heading, so that a new scan does not regroup thousands of records.
   function renderRecord({
@@ -43,6 +45,7 @@ export function ScanList({ records }: { records: ScanRecord[] }) {
   return (
     <FlatList
       data={records}
+      extraData={today}
       renderItem={renderRecord}
       windowSize={RENDER_WINDOW_SIZE}
     />

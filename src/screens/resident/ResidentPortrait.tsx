@@ -1,5 +1,6 @@
 import { getDisplayName, type Resident } from '@foyer/core';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/buttons/Touchable';
 import { Avatar } from '../../components/images/Avatar';
 import { useDependencies } from '../../hooks/use-dependencies';
@@ -14,26 +15,27 @@ export function ResidentPortrait({ resident }: { resident: Resident }) {
   const navigation = useRootNavigation();
   const photo = useResidentPhoto(resident, 'full');
   const size = useIsShortScreen() ? sizes.portraitSmall : sizes.portrait;
-  const avatarProps = {
-    name: getDisplayName(resident),
-    size,
-    borderRadius: radii.photo,
-  };
 
-  if (!photo) {
-    return <Avatar {...avatarProps} />;
-  }
   return (
-    <Touchable
-      aria-label={t('resident.enlargePhoto')}
-      onPress={() =>
-        navigation.navigate('ResidentPhoto', { entryId: resident.entryId })
-      }
-      style={{ borderRadius: radii.photo }}
-    >
-      <Avatar {...avatarProps}>
-        <RemoteImage key={photo.url} contentFit="cover" {...photo} />
-      </Avatar>
-    </Touchable>
+    <View>
+      <Avatar
+        name={getDisplayName(resident)}
+        size={size}
+        borderRadius={radii.photo}
+      />
+      {photo && (
+        <Touchable
+          aria-label={t('resident.enlargePhoto')}
+          onPress={() =>
+            navigation.navigate('ResidentPhoto', { entryId: resident.entryId })
+          }
+          style={[StyleSheet.absoluteFill, styles.photo]}
+        >
+          <RemoteImage key={photo.url} contentFit="cover" {...photo} />
+        </Touchable>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ photo: { borderRadius: radii.photo } });

@@ -20,6 +20,8 @@ import { AssignmentCard } from './AssignmentCard';
 import { ResidentFields } from './ResidentFields';
 import { ResidentPortrait } from './ResidentPortrait';
 
+const MAX_TITLE_LENGTH = 32;
+
 export function ResidentProfile({ resident }: { resident: Resident }) {
   const { t } = useTranslation();
   const today = getToday();
@@ -45,8 +47,8 @@ export function ResidentProfile({ resident }: { resident: Resident }) {
       <View style={styles.identity}>
         <ResidentPortrait resident={resident} />
         <ThemedText
-          role="heading"
-          variant="title"
+          headingLevel={2}
+          variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
           isCentered
           style={styles.name}
         >

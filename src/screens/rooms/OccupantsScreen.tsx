@@ -25,7 +25,7 @@ export function OccupantsScreen({
   const occupantsQuery = useListOccupantsQuery(roomId);
   return (
     <StackScreen title={buildingName}>
-      <ThemedText role="heading" variant="title" style={styles.title}>
+      <ThemedText headingLevel={2} variant="title" style={styles.title}>
         {formatRoom(t, roomName)}
       </ThemedText>
       <QueryView

@@ -31,7 +31,7 @@ export function CameraControl({
       <View style={[styles.circle, isOn && styles.activeCircle]}>
         <Icon icon={icon} color={isOn ? 'onPrimary' : 'text'} />
       </View>
-      <ThemedText variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+      <ThemedText variant="caption" isFitted>
         {label}
       </ThemedText>
     </Touchable>

@@ -8,20 +8,18 @@ import {
   KeyboardIcon,
   RepeatIcon,
 } from '../../components/icons/icons';
-import { ThemedText } from '../../components/text/ThemedText';
 import { useDependencies } from '../../hooks/use-dependencies';
-import { useIsShortScreen } from '../../hooks/use-is-short-screen';
 import { useSession } from '../../hooks/use-session';
 import {
   selectSettings,
   settingsChanged,
 } from '../../redux/slices/settings-slice';
 import { useStoreDispatch, useStoreSelector } from '../../redux/store-hooks';
-import { sizes, spacing } from '../../themes/metrics';
+import { spacing } from '../../themes/metrics';
 import { createThemedStyles } from '../../themes/theme-context';
 import { CameraControl } from './CameraControl';
 import { CardOutline } from './CardOutline';
-import { ScanResultCard } from './ScanResultCard';
+import { ScanFeedback } from './ScanFeedback';
 import { ScanStatusPills } from './ScanStatusPills';
 import { useCardScanning } from './use-card-scanning';
 
@@ -39,9 +37,8 @@ export function CameraView({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isShortScreen = useIsShortScreen();
   const { BarcodeScanner, display } = useDependencies();
-  const { institution, userDisplayName } = useSession();
+  const { institution } = useSession();
   const dispatch = useStoreDispatch();
   const { isContinuousScanEnabled } = useStoreSelector(selectSettings);
   const { latestLookup, handleCameraStart, handleDecode } =
@@ -83,21 +80,7 @@ export function CameraView({
       </View>
       <CardOutline />
       <View style={styles.bottomPanel}>
-        <View style={[styles.feedback, !isShortScreen && styles.tallFeedback]}>
-          {!(isShortScreen && latestLookup) && (
-            <View>
-              <ThemedText role="heading" variant="row" isCentered>
-                {t('scan.instruction')}
-              </ThemedText>
-              <ThemedText variant="caption" isCentered numberOfLines={1}>
-                {t('scan.signedInAs', { name: userDisplayName })}
-              </ThemedText>
-            </View>
-          )}
-          {latestLookup && (
-            <ScanResultCard key={latestLookup.recordId} lookup={latestLookup} />
-          )}
-        </View>
+        <ScanFeedback latestLookup={latestLookup} />
         <View style={styles.controls}>
           {hasTorch && (
             <CameraControl
@@ -134,18 +117,11 @@ const useStyles = createThemedStyles(palette => ({
   screen: { flex: 1, backgroundColor: palette.background },
   topPanel: { flexGrow: 1, backgroundColor: palette.scrim },
   bottomPanel: {
+    flexShrink: 1,
     gap: spacing.md,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
     backgroundColor: palette.scrim,
   },
-  // Reserves the result card's space, so that the outline stays still when it appears.
-  feedback: {
-    justifyContent: 'space-between',
-    gap: spacing.md,
-    minHeight: sizes.scanFeedbackShort,
-    paddingHorizontal: spacing.md,
-  },
-  tallFeedback: { minHeight: sizes.scanFeedback },
   controls: { flexDirection: 'row', justifyContent: 'space-evenly' },
 }));

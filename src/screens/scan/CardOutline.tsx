@@ -41,4 +41,7 @@ export function CardOutline() {
   );
 }
 
-const styles = StyleSheet.create({ outline: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  // Gives up its height first; below the minimum, the text under it scrolls.
+  outline: { flexShrink: 1000, minHeight: sizes.emblemLarge },
+});

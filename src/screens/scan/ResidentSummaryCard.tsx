@@ -5,31 +5,45 @@ import { ResidentCard } from '../../components/resident/ResidentCard';
 import { Caption } from '../../components/text/Caption';
 import { ThemedText } from '../../components/text/ThemedText';
 import { useAnnouncement } from '../../hooks/use-announcement';
+import { useIsShortScreen } from '../../hooks/use-is-short-screen';
 import { useResidencyStatus } from '../../hooks/use-residency-status';
 import { formatResidentName } from '../../i18n/resident-labels';
+import { useGetResidentQuery } from '../../redux/backend-queries';
 import { TONE_COLORS } from '../../themes/palettes';
 
-interface ResidentSummaryCardProps {
-  resident: Resident;
-  onPress(): void;
-}
-
-export function ResidentSummaryCard({
-  resident,
-  onPress,
-}: ResidentSummaryCardProps) {
+function ResidencyLines({ resident }: { resident: Resident }) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const { tone, title, message } = describeResidency(
     t,
     useResidencyStatus(resident),
   );
   useAnnouncement(`${formatResidentName(t, resident)}. ${title}`);
   return (
-    <ResidentCard resident={resident} onPress={onPress}>
+    <>
       <ThemedText color={TONE_COLORS[tone]} isBold>
         {title}
       </ThemedText>
-      <Caption>{message}</Caption>
-    </ResidentCard>
+      {!isShortScreen && <Caption numberOfLines={1}>{message}</Caption>}
+    </>
+  );
+}
+
+interface ResidentSummaryCardProps {
+  entryId: string;
+  onPress(): void;
+}
+
+export function ResidentSummaryCard({
+  entryId,
+  onPress,
+}: ResidentSummaryCardProps) {
+  const { currentData: resident } = useGetResidentQuery(entryId);
+  return (
+    resident && (
+      <ResidentCard resident={resident} onPress={onPress}>
+        <ResidencyLines resident={resident} />
+      </ResidentCard>
+    )
   );
 }

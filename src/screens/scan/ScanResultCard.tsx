@@ -1,11 +1,9 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
 import { describeLookup } from '../../components/feedback/message-content';
 import { SearchIcon, UsersIcon } from '../../components/icons/icons';
 import type { LatestLookup } from '../../hooks/use-latest-lookup';
 import { useResidentNavigation } from '../../hooks/use-resident-navigation';
 import { useSession } from '../../hooks/use-session';
-import { useGetResidentQuery } from '../../redux/backend-queries';
 import { selectScanRecord } from '../../redux/slices/scans-slice';
 import { useStoreSelector } from '../../redux/store-hooks';
 import { getLookupStatus } from '../../services/queue/lookup-status';
@@ -19,22 +17,15 @@ export function ScanResultCard({ lookup }: { lookup: LatestLookup }) {
   const record = useStoreSelector(state =>
     selectScanRecord(state, lookup.recordId),
   );
-  const entryId = record?.state === 'Resolved' ? record.entryId : undefined;
-  const { currentData: resident } = useGetResidentQuery(entryId ?? skipToken);
   if (!record) {
     return null;
   }
 
-  if (record.state !== 'Resolved') {
-    const message = t('lookup.studentNumber', {
-      studentNumber: record.studentNumber,
-    });
-    return lookup.settledRecord ? (
-      <LookupStatusCard
-        {...describeLookup(t, getLookupStatus(record, isSignInRequired))}
-        message={message}
-      />
-    ) : (
+  const message = t('lookup.studentNumber', {
+    studentNumber: record.studentNumber,
+  });
+  if (!lookup.settledRecord) {
+    return (
       <LookupStatusCard
         icon={SearchIcon}
         tone="neutral"
@@ -43,13 +34,17 @@ export function ScanResultCard({ lookup }: { lookup: LatestLookup }) {
       />
     );
   }
+  if (record.state !== 'Resolved') {
+    const status = getLookupStatus(record, isSignInRequired);
+    return (
+      <LookupStatusCard {...describeLookup(t, status)} message={message} />
+    );
+  }
 
   const openRecord = () => openScanRecord(record, 'Scan');
-  if (entryId) {
+  if (record.entryId) {
     return (
-      resident && (
-        <ResidentSummaryCard resident={resident} onPress={openRecord} />
-      )
+      <ResidentSummaryCard entryId={record.entryId} onPress={openRecord} />
     );
   }
   return (

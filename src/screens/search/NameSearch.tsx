@@ -1,4 +1,5 @@
 import { MAX_NAME_QUERY_LENGTH } from '@foyer/core';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import { MessageView } from '../../components/feedback/MessageView';
 import { UserSearchIcon } from '../../components/icons/icons';
 import { SearchField } from '../../components/inputs/SearchField';
 import { useSession } from '../../hooks/use-session';
+import { useSearchResidentsByNameQuery } from '../../redux/backend-queries';
 import { createNameSearchRequest } from '../../services/search/create-name-search-request';
 import { layoutStyles } from '../../themes/layout-styles';
 import { NameResults } from './NameResults';
@@ -33,6 +35,7 @@ export function NameSearch({ text, onChangeText }: NameSearchProps) {
         : createNameSearchRequest(query, nicknameSetEnabled),
     [nicknameSetEnabled, query],
   );
+  const { isFetching } = useSearchResidentsByNameQuery(request ?? skipToken);
 
   return (
     <>
@@ -40,6 +43,7 @@ export function NameSearch({ text, onChangeText }: NameSearchProps) {
         <SearchField
           label={t('search.nameField')}
           autoFocus
+          isLoading={isFetching}
           value={text}
           errorMessage={
             isTooLong(query)

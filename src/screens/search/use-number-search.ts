@@ -5,6 +5,7 @@ import { useLatestLookup } from '../../hooks/use-latest-lookup';
 import { useResidentNavigation } from '../../hooks/use-resident-navigation';
 import { scansRemoved, selectScanRecord } from '../../redux/slices/scans-slice';
 import { useStoreDispatch, useStoreSelector } from '../../redux/store-hooks';
+import { runLookupNow } from '../../redux/thunks/lookups';
 
 type NumberError = 'digitsRequired' | 'numberTooLong';
 
@@ -22,7 +23,7 @@ export function useNumberSearch() {
   const { openResident } = useResidentNavigation();
   const { latestLookup, startLookup, clearLatestLookup } = useLatestLookup();
   const [validationError, setValidationError] = useState<NumberError>();
-  const queuedRecord = useStoreSelector(state =>
+  const storedRecord = useStoreSelector(state =>
     selectScanRecord(state, latestLookup?.recordId),
   );
 
@@ -35,6 +36,10 @@ export function useNumberSearch() {
     }
 
     Keyboard.dismiss();
+    if (storedRecord?.state === 'Pending') {
+      await dispatch(runLookupNow(storedRecord.id));
+      return;
+    }
     // Pasted text can hold more than a number, so only its digits are stored.
     const result = await startLookup({
       kind: 'NumberSearch',
@@ -57,9 +62,11 @@ export function useNumberSearch() {
     clearLatestLookup();
   }
 
+  const settledRecord = latestLookup?.settledRecord;
+  const wasQueued = settledRecord?.state === 'Pending';
   return {
-    record: queuedRecord ?? latestLookup?.settledRecord,
-    isRunning: latestLookup !== null && !latestLookup.settledRecord,
+    record: wasQueued ? storedRecord : settledRecord,
+    isRunning: latestLookup !== null && !settledRecord,
     validationError,
     submitSearch,
     resetSearch,

@@ -76,6 +76,7 @@ export function createDecodeFilter(pattern: string) {
       numbers.forEach(number => cardWindow.extendIfOpen(number, now));
       recentNumbers = [card.studentNumber, ...recentNumbers.slice(0, 3)];
       lastCardTime = now;
+      lastRejectedValue = undefined;
       return numbers.size > 1 || isAlternating(recentNumbers)
         ? processMultipleCards(now)
         : processCard(card, now);

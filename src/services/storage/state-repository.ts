@@ -27,8 +27,9 @@ export type StateRepository = ReturnType<typeof createStateRepository>;
 export function createStateRepository(storage: KeyValueStorage) {
   /** Returns undefined for a missing or unreadable value, so that the others still load. */
   function readValue<Value>(key: string, schema: z.ZodType<Value>) {
+    const json = storage.getString(key) ?? '';
     try {
-      return schema.parse(JSON.parse(storage.getString(key) ?? ''));
+      return schema.parse(JSON.parse(json));
     } catch {
       return undefined;
     }
@@ -38,11 +39,20 @@ export function createStateRepository(storage: KeyValueStorage) {
     storage.set(key, JSON.stringify(value));
   }
 
+  /** Removes an unreadable record, whose number and name would outlive retention. */
+  function readScanRecord(key: string) {
+    const record = readValue(key, scanRecordSchema);
+    if (!record) {
+      storage.remove(key);
+    }
+    return record;
+  }
+
   function readScanRecords() {
     return storage
       .getAllKeys()
       .filter(key => key.startsWith(SCAN_KEY_PREFIX))
-      .flatMap(key => readValue(key, scanRecordSchema) ?? [])
+      .flatMap(key => readScanRecord(key) ?? [])
       .sort((left, right) => right.scannedAt - left.scannedAt);
   }
 
