@@ -2,7 +2,7 @@ import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import express, { Router } from 'express';
 import { z } from 'zod';
-import { STARREZ_TOKENS } from '../housing/starrez-simulator';
+import { STARREZ_TOKENS } from '../housing/starrez/tokens';
 import { DEV_INSTITUTIONS, type InstitutionId } from '../institutions';
 import { TEST_LOGINS, TEST_PASSWORD } from '../test-logins';
 import { getBarcode, renderCard } from './render-card';

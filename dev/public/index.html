@@ -9,6 +9,8 @@
     <link rel="stylesheet" href="/preview/device.css" />
   </head>
   <body>
-    <div id="root"><p class="loading">Loading Foyer…</p></div>
+    <div id="root">
+      <p class="loading">Loading. The first build can take a minute.</p>
+    </div>
   </body>
 </html>

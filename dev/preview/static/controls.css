@@ -1,7 +1,6 @@
 h1,
 h2,
 b,
-th,
 .pill {
   font-family: NotoSans-Bold, sans-serif;
 }
@@ -15,7 +14,6 @@ h2 {
 }
 
 p,
-th,
 output {
   color: var(--text-muted);
 }
@@ -30,6 +28,7 @@ code {
   border-radius: 6px;
   background: var(--fill);
   font-size: 13px;
+  white-space: nowrap;
   user-select: all;
 }
 
@@ -126,17 +125,6 @@ button:active {
   box-shadow: 0 0 0 3px var(--primary);
 }
 
-table {
+.login p {
   width: 100%;
-  border-collapse: collapse;
-  text-align: left;
-}
-
-th,
-td {
-  padding: 5px 12px 5px 0;
-}
-
-th {
-  font-size: 12px;
 }

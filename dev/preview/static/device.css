@@ -54,7 +54,7 @@ body,
 
 .camera {
   overflow: hidden;
-  background: radial-gradient(circle at 50% 45%, #666a67, #1b1d1c 85%);
+  background: radial-gradient(circle at 50% 42%, #666a67, #1b1d1c 85%);
   transition: filter 150ms;
 }
 
@@ -62,12 +62,19 @@ body,
   filter: brightness(1.35);
 }
 
+/* Centered in the app's card outline, which is 60vw high and sits on the Scan screen's bottom panel. */
 .camera img {
+  --panel-height: 312px;
   position: absolute;
-  top: 46%;
+  bottom: calc(var(--panel-height) + 30vw);
   left: 50%;
-  width: min(100% - 64px, 420px);
-  translate: -50% -50%;
+  width: 83vw;
+  translate: -50% 50%;
   rotate: -1deg;
-  filter: drop-shadow(0 8px 12px #00000088);
+}
+
+@media (height < 700px) {
+  .camera img {
+    --panel-height: 224px;
+  }
 }

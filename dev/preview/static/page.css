@@ -32,6 +32,11 @@ body {
   background: var(--surface);
 }
 
+.phone {
+  max-width: 480px;
+  margin-inline: auto;
+}
+
 .system-bars {
   display: none;
 }
@@ -81,6 +86,8 @@ body {
       0 0 0 10px #101010,
       0 0 0 12px #555555,
       0 28px 60px 10px #00000045;
+    outline: 2px solid #101010;
+    outline-offset: -1px;
     scale: var(--phone-scale);
   }
 
