@@ -2,6 +2,7 @@ import type { RequestHandler, Response } from 'express';
 import type { AppContext } from '../../app-context';
 import { createHousingAdapter } from '../../housing/create-housing-adapter';
 import type { HousingAdapter } from '../../housing/housing-adapter';
+import { createDeadlineSignal } from '../../http/deadline';
 import { createRateLimiter } from '../../http/rate-limit';
 import { addLogFields } from '../../http/request-logging';
 import type { InstitutionSettings } from '../../institutions/institution-repository';
@@ -30,7 +31,7 @@ export function createSessionMiddleware(
     next,
   ) => {
     const tokenHash = hashBearerToken(request);
-    const signal = AbortSignal.timeout(upstreamTimeoutMs);
+    const signal = createDeadlineSignal(response, upstreamTimeoutMs);
     const { institution, credential, username, groups } = await loadSession(
       database,
       tokenHash,
