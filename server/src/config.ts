@@ -35,7 +35,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv) {
   return {
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL.origin,
-    encryptionKey: data.ENCRYPTION_KEY as Buffer,
+    encryptionKey: data.ENCRYPTION_KEY,
     host: data.HOST,
     port: data.PORT,
     trustProxyHops: data.TRUST_PROXY_HOPS,

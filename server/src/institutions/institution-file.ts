@@ -16,7 +16,11 @@ function isAcceptedBy(parse: (value: string) => unknown) {
   };
 }
 
-const textSchema = z.string().trim().min(1);
+const textSchema = z
+  .string()
+  .trim()
+  .min(1, 'Must not be empty')
+  .regex(/^\P{Cc}*$/u, 'Must not contain control characters');
 
 export const institutionIdSchema = z
   .string()

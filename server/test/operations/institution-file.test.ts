@@ -42,6 +42,7 @@ for (const [description, content] of [
 
 for (const [overrides, expectedMessage] of [
   [{ id: 'Saint Rémi' }, 'id: Must be 1 to 64 lowercase'],
+  [{ name: 'Saint\0' }, 'name: Must not contain control characters'],
   [{ name: undefined }, 'name: Invalid input'],
   [{ timeZone: 'Eastern Standard Time' }, 'timeZone: Must be an IANA'],
   [{ timezone: 'UTC' }, 'Unrecognized key: "timezone"'],

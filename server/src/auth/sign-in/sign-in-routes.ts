@@ -55,6 +55,7 @@ export function createSignInRouter(
       );
       const query = parseInput(authorizeQuerySchema, request.query);
       response.locals.appState = query.state;
+      addLogFields(response, { institutionId });
       const signIn = await startSignIn(context, institutionId, query);
       setTransactionCookie(context, response, signIn.transactionToken);
       response.redirect(303, signIn.authorizationUrl);
