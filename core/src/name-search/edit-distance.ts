@@ -1,3 +1,11 @@
+/** The letters that a substitution, a deletion and an insertion consume from each string. */
+const EDITS = [
+  [1, 1],
+  [1, 0],
+  [0, 1],
+] as const;
+const TRANSPOSITION = [2, 2] as const;
+
 export function getCommonPrefixLength(left: string, right: string): number {
   let length = 0;
   while (length < left.length && left[length] === right[length]) {
@@ -19,18 +27,14 @@ export function isWithinEditDistance(
     return false;
   }
   const index = getCommonPrefixLength(left, right);
-  const isRestWithinDistance = (leftOffset: number, rightOffset: number) =>
-    isWithinEditDistance(
-      left.slice(index + leftOffset),
-      right.slice(index + rightOffset),
-      maxDistance - 1,
-    );
   const isTransposed =
     left[index] === right[index + 1] && left[index + 1] === right[index];
-  return (
-    isRestWithinDistance(1, 1) ||
-    isRestWithinDistance(1, 0) ||
-    isRestWithinDistance(0, 1) ||
-    (isTransposed && isRestWithinDistance(2, 2))
+  const edits = isTransposed ? [...EDITS, TRANSPOSITION] : EDITS;
+  return edits.some(([leftLength, rightLength]) =>
+    isWithinEditDistance(
+      left.slice(index + leftLength),
+      right.slice(index + rightLength),
+      maxDistance - 1,
+    ),
   );
 }

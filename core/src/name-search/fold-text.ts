@@ -37,6 +37,10 @@ const UNSPACED_CHARACTER = /([\u3041-\u30ff\u3400-\u9fff\uac00-\ud7a3])/;
  * space for each run of other punctuation: "O’Dell-Núñez" gives "odell nunez".
  */
 export function foldText(text: string): string {
+  // On Hermes, each `normalize` is a call into the platform.
+  if (ASCII_WORD.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .replace(APOSTROPHES_AND_INVISIBLES, '')
     .normalize('NFKD')
@@ -46,6 +50,11 @@ export function foldText(text: string): string {
     .replace(/[^ -~]/g, letter => BASE_LETTERS[letter] ?? letter)
     .replace(SEPARATORS, ' ')
     .trim();
+}
+
+/** Folds `name` to one word: "de la Cruz" gives "delacruz". */
+export function foldName(name: string): string {
+  return foldText(name).replace(/ /g, '');
 }
 
 export function isUnspacedScript(text: string): boolean {
@@ -63,13 +72,14 @@ export function splitWords(name: string): NameWord[] {
     .split(UNSPACED_CHARACTER)
     .flatMap(segment => segment.match(WORD) ?? [])
     .map(word => [...word].slice(0, MAX_WORD_LENGTH).join(''))
-    .map(spelling => ({ spelling, text: foldText(spelling).replace(/ /g, '') }))
+    .map(spelling => ({ spelling, text: foldName(spelling) }))
     .filter(({ text }) => text !== '');
 }
 
+/** `words` must not be empty. */
 export function joinWords(words: NameWord[]): NameWord {
-  return {
-    spelling: words.map(({ spelling }) => spelling).join(' '),
-    text: words.map(({ text }) => text).join(''),
-  };
+  return words.reduce((left, right) => ({
+    spelling: `${left.spelling} ${right.spelling}`,
+    text: left.text + right.text,
+  }));
 }

@@ -2,7 +2,7 @@ import {
   MIN_NAME_QUERY_LENGTH,
   type NameSearchRequest,
 } from '../schemas/name-search';
-import { foldText, joinWords, splitWords, type NameWord } from './fold-text';
+import { foldName, splitWords, type NameWord } from './fold-text';
 
 export const MAX_VARIANT_COUNT = 60;
 const MAX_TOKEN_COUNT = 8;
@@ -18,8 +18,9 @@ export interface QueryToken extends NameWord {
 }
 
 export function isSearchableName(name: string): boolean {
-  const letters =
-    joinWords(splitWords(name)).text.match(/[\p{L}\p{M}]/gu) ?? [];
+  const letters = splitWords(name).flatMap(
+    ({ text }) => text.match(/[\p{L}\p{M}]/gu) ?? [],
+  );
   return letters.length >= MIN_NAME_QUERY_LENGTH;
 }
 
@@ -36,10 +37,10 @@ export function parseNameQuery({
 function parseVariants(tokenText: string, pairs: string[]): NameVariant[] {
   return pairs
     .map(pair => pair.split(':'))
-    .filter(([token = '']) => foldText(token) === tokenText)
+    .filter(([token = '']) => foldName(token) === tokenText)
     .map(([, spelling = '', scope]) => ({
       spelling,
-      text: joinWords(splitWords(spelling)).text,
+      text: foldName(spelling),
       appliesToSurnames: scope === 'surname',
     }))
     .filter(({ text }) => text !== '');

@@ -2,7 +2,8 @@
 const SPELLING_RULES: [RegExp, string][] = [
   [/ph/g, 'f'],
   [/x/g, 'ks'],
-  [/c(?=[eiy])|s?ch(?![lr])|[cs]z|t[sz]|z/g, 's'],
+  [/s?ch(?![lr])|[cs]z|sh/g, 'x'],
+  [/c(?=[eiy])|t[sz]|z/g, 's'],
   [/qu?|c/g, 'k'],
   [/d?j|g(?=e)/g, 'j'],
   [/w/g, 'v'],
@@ -13,7 +14,7 @@ const SPELLING_RULES: [RegExp, string][] = [
 ];
 
 const DIMINUTIVE_ENDING =
-  /^(.{3,}?)(?:s?it[ao]|s?in[ao]|[eiu]s?ka|[ei]k|k[aeo]|t?je|et[ae]|[aeiou]+s?|s)$/;
+  /^(.{3,}?)(?:s?it[ao]|s?in[ao]|[eiu]x?ka|[ei]k|k[aeo]|t?je|et[ae]|[aeiou]+s?|s)$/;
 
 /** Reduces the folded name `text` to its approximate sound: Yousef and Yussef give "iusef". */
 export function createPhoneticKey(text: string): string {

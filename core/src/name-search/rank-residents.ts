@@ -2,7 +2,7 @@ import { joinWords } from './fold-text';
 import {
   compareTiers,
   matchName,
-  selectBestMatch,
+  selectBetterMatch,
   type NameMatch,
 } from './match-name';
 import type { QueryToken } from './name-query';
@@ -62,16 +62,18 @@ export function rankResidents<Item extends SearchableResident>(
 ): ResidentMatch<Item>[] {
   const tokenizations = listTokenizations(tokens);
   return residents
-    .flatMap(resident => {
+
+    .map(resident => {
       const terms = listNameTerms(resident);
-      const match = selectBestMatch(
-        tokenizations.map(tokenization => matchName(tokenization, terms)),
-      );
+      const match = tokenizations
+        .map(tokenization => matchName(tokenization, terms))
+        .reduce(selectBetterMatch);
       if (!match) {
-        return [];
+        return undefined;
       }
       const sortKey = terms.map(({ text }) => text).join(' ');
       return { resident, sortKey, ...match };
     })
+    .filter(match => match !== undefined)
     .sort(compareMatches);
 }

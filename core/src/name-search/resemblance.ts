@@ -44,7 +44,11 @@ export function scoreSpelling(
   if (length >= 4 && isWithinEditDistance(left.text, right.text, 1)) {
     return RESEMBLANCE.homophone;
   }
-  if (length >= 7 && isWithinEditDistance(left.text, right.text, 2)) {
+  if (
+    length >= 7 &&
+    left.phoneticKey[0] === right.phoneticKey[0] &&
+    isWithinEditDistance(left.text, right.text, 2)
+  ) {
     return RESEMBLANCE.strong;
   }
   return removeVowels(left.phoneticKey) === removeVowels(right.phoneticKey)

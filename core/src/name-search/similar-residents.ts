@@ -38,11 +38,17 @@ function listRemainingTerms(
   );
 }
 
-function createTermScorer(token: QueryToken): (term: NameTerm) => number {
-  const names = [
-    token,
-    ...token.variants.slice(0, MAX_COMPARED_VARIANT_COUNT),
-  ].map(({ text }) => createComparableName(text));
+function createTermScorer(
+  token: QueryToken,
+  minScore: number,
+): (term: NameTerm) => number {
+  const canVariantQualify = RESEMBLANCE.homophone * VARIANT_WEIGHT >= minScore;
+  const variants = canVariantQualify
+    ? token.variants.slice(0, MAX_COMPARED_VARIANT_COUNT)
+    : [];
+  const names = [token, ...variants].map(({ text }) =>
+    createComparableName(text),
+  );
   return term => {
     const termName = createComparableName(term.text);
     const scores = names.map((name, index) => {
@@ -56,6 +62,28 @@ function createTermScorer(token: QueryToken): (term: NameTerm) => number {
   };
 }
 
+/** Scores the `residents` who match `otherTokens`, and keeps those that resemble `token` beyond chance. */
+function scoreResidents<Item extends SearchableResident>(
+  residents: Item[],
+  token: QueryToken,
+  otherTokens: QueryToken[],
+) {
+  const candidates = residents
+    .map(resident => ({
+      resident,
+      terms: listRemainingTerms(listNameTerms(resident), otherTokens),
+    }))
+    .filter(({ terms }) => terms.length > 0);
+  const minScore = Math.min(candidates.length, RESEMBLANCE.homophone);
+  const scoreTerm = createTermScorer(token, minScore);
+  return candidates
+    .map(({ resident, terms }) => ({
+      resident,
+      score: Math.max(...terms.map(scoreTerm)),
+    }))
+    .filter(({ score }) => score >= minScore);
+}
+
 /**
  * Returns the "Similar names": up to five `residents` who match all `tokens`
  * but one exactly, and have a name that resembles the remaining token.
@@ -65,23 +93,13 @@ export function findSimilarResidents<Item extends SearchableResident>(
   tokens: QueryToken[],
 ): Item[] {
   const rankedResidents = tokens
-    .flatMap(token => {
-      const otherTokens = tokens.filter(other => other !== token);
-      const candidates = residents
-        .map(resident => ({
-          resident,
-          terms: listRemainingTerms(listNameTerms(resident), otherTokens),
-        }))
-        .filter(({ terms }) => terms.length > 0);
-      const minScore = Math.min(candidates.length, RESEMBLANCE.homophone);
-      const scoreTerm = createTermScorer(token);
-      return candidates
-        .map(({ resident, terms }) => ({
-          resident,
-          score: Math.max(...terms.map(scoreTerm)),
-        }))
-        .filter(({ score }) => score >= minScore);
-    })
+    .flatMap(token =>
+      scoreResidents(
+        residents,
+        token,
+        tokens.filter(other => other !== token),
+      ),
+    )
     .sort(
       (left, right) =>
         right.score - left.score ||

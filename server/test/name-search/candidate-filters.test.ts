@@ -35,8 +35,10 @@ test(`no filter has more than ${MAX_CONDITION_COUNT} conditions`, () => {
   });
 
   const counts = [
-    ...matchTierSchema.options.map(tier => createTierFilter(tokens, tier)),
-    createSimilarFilter(tokens),
+    ...matchTierSchema.options.map(tier =>
+      createTierFilter(tokens, tier, true),
+    ),
+    createSimilarFilter(tokens, true),
   ].map(countConditions);
 
   assert.ok(Math.max(...counts) <= MAX_CONDITION_COUNT, `Counts: ${counts}`);

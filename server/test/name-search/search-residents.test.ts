@@ -151,7 +151,8 @@ for (const system of HOUSING_SYSTEMS) {
 
       await searchName(adapter, 'Le');
 
-      assert.equal(mock.callCount(), 2);
+      // The first page, the accent probe and the exact tier.
+      assert.equal(mock.callCount(), 3);
     });
 
     test('reports truncation when the page cap leaves candidates unread', async t => {

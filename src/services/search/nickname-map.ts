@@ -1,4 +1,4 @@
-import { foldText, type NameVariant } from '@foyer/core';
+import { foldName, type NameVariant } from '@foyer/core';
 import {
   listNicknameEntries,
   type NicknameEntry,
@@ -8,8 +8,7 @@ let entriesByKey: Map<string, NicknameEntry[]> | undefined;
 
 /** Equates spellings such as Vicky, Vickie and Vikki, so that a list needs only one. */
 function createSpellingKey(name: string): string {
-  return foldText(name)
-    .replace(/ /g, '')
+  return foldName(name)
     .replace(/ch(?=r)|c(?![ehiy])/g, 'k')
     .replace(/(?:ie|ey|ee)$|y/g, 'i')
     .replace(/([^aeiou])\1/g, '$1');
@@ -27,12 +26,28 @@ function indexEntries(): Map<string, NicknameEntry[]> {
 }
 
 /**
+ * Returns the entries that list `name`, the most likely first: its own spelling
+ * before an equivalent one, and a first short form (Bill for William) before a
+ * third (Bill for Willard).
+ */
+function findEntries(name: string): NicknameEntry[] {
+  // Indexed at the first search, to keep it out of the app's start.
+  entriesByKey ??= indexEntries();
+  const getRank = ({ canonicalNames, shortForms }: NicknameEntry) => {
+    const index = shortForms.map(foldName).indexOf(name);
+    const isListed = index >= 0 || canonicalNames.map(foldName).includes(name);
+    return isListed ? index : Number.MAX_SAFE_INTEGER;
+  };
+  return [...(entriesByKey.get(createSpellingKey(name)) ?? [])].sort(
+    (left, right) => getRank(left) - getRank(right),
+  );
+}
+
+/**
  * Returns the names that `name` may stand for, canonical names first. Two short
  * forms of one name are not variants of each other: Al does not give Bert.
  */
 export function findNameVariants(name: string): Omit<NameVariant, 'text'>[] {
-  // Indexed at the first search, to keep it out of the app's start.
-  entriesByKey ??= indexEntries();
   const key = createSpellingKey(name);
   const hasKey = (other: string) => createSpellingKey(other) === key;
   const listSpellings = (entries: NicknameEntry[]) => [
@@ -41,16 +56,12 @@ export function findNameVariants(name: string): Omit<NameVariant, 'text'>[] {
       canonicalNames.some(hasKey) ? shortForms : shortForms.filter(hasKey),
     ),
   ];
-  // Bill is the first short form of William and the third of Willard.
-  const entries = [...(entriesByKey.get(key) ?? [])].sort(
-    (left, right) =>
-      left.shortForms.findIndex(hasKey) - right.shortForms.findIndex(hasKey),
-  );
+  const entries = findEntries(name);
   const surnames = listSpellings(
     entries.filter(entry => entry.appliesToSurnames),
   );
   return [...new Set(listSpellings(entries))]
-    .filter(spelling => foldText(spelling) !== name)
+    .filter(spelling => foldName(spelling) !== name)
     .map(spelling => ({
       spelling,
       appliesToSurnames: surnames.includes(spelling),

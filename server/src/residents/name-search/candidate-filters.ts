@@ -12,6 +12,7 @@ import {
   matchPrefix,
   matchResemblance,
   matchVariants,
+  type HeadOptions,
 } from './token-filters';
 
 // These limits keep a filter within 1,500 conditions; SQL Server accepts 2,100
@@ -29,36 +30,31 @@ function selectLongestTokens(tokens: QueryToken[]): QueryToken[] {
 function matchTier(
   token: QueryToken,
   tier: MatchTier,
-  headLength: number,
+  options: HeadOptions,
 ): FieldFilter {
   if (isUnspacedScript(token.text)) {
     return matchValues('contains', [token.text]);
   }
   switch (tier) {
     case 'exact':
-      return matchExact(token, headLength);
+      return matchExact(token, options);
     case 'prefix':
-      return matchPrefix(token, headLength);
+      return matchPrefix(token, options);
     case 'variant':
-      return matchAny(matchPrefix(token, headLength), matchVariants(token));
+      return matchAny(matchPrefix(token, options), matchVariants(token));
     case 'fuzzy':
-      return matchAny(
-        matchTier(token, 'variant', headLength),
-        matchFuzzy(token),
-      );
+      return matchAny(matchTier(token, 'variant', options), matchFuzzy(token));
   }
 }
 
 /** Selects names that store `token` and an adjacent token as one word. */
 function matchJoined(token: QueryToken, tokens: QueryToken[]): FieldFilter {
   const index = tokens.indexOf(token);
-  const spellings = [
-    tokens.slice(index - 1, index + 1),
-    tokens.slice(index, index + 2),
-  ]
-    .filter(pair => pair.length === 2)
-    .map(pair => pair.map(({ text }) => text))
-    .flatMap(texts => [texts.join(''), texts.join("'")]);
+  const texts = tokens.map(({ text }) => text);
+  const spellings = [index - 1, index]
+    .filter(start => start >= 0 && start + 1 < texts.length)
+    .map(start => texts.slice(start, start + 2))
+    .flatMap(pair => [pair.join(''), pair.join("'")]);
   return matchValues('contains', spellings);
 }
 
@@ -66,6 +62,7 @@ function matchJoined(token: QueryToken, tokens: QueryToken[]): FieldFilter {
 export function createTierFilter(
   tokens: QueryToken[],
   tier: MatchTier,
+  isAccentSensitive: boolean,
 ): NameFilter {
   const filteredTokens = selectLongestTokens(tokens);
   const headLength = TOTAL_HEAD_LENGTH / filteredTokens.length;
@@ -73,7 +70,7 @@ export function createTierFilter(
     and: filteredTokens.map(token =>
       applyToNameFields(
         matchAny(
-          matchTier(token, tier, headLength),
+          matchTier(token, tier, { headLength, isAccentSensitive }),
           matchJoined(token, tokens),
         ),
       ),
@@ -82,12 +79,18 @@ export function createTierFilter(
 }
 
 /** A resident who matches all `tokens` but one matches one of any two of them. */
-export function createSimilarFilter(tokens: QueryToken[]): NameFilter {
+export function createSimilarFilter(
+  tokens: QueryToken[],
+  isAccentSensitive: boolean,
+): NameFilter {
   const filters =
     tokens.length === 1
       ? tokens.map(matchResemblance)
       : selectLongestTokens(tokens).map(token =>
-          matchTier(token, 'exact', SIMILAR_HEAD_LENGTH),
+          matchTier(token, 'exact', {
+            headLength: SIMILAR_HEAD_LENGTH,
+            isAccentSensitive,
+          }),
         );
   return applyToNameFields(matchAny(...filters));
 }

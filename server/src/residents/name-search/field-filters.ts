@@ -25,11 +25,15 @@ export function matchAll(...filters: FieldFilter[]): FieldFilter {
   return field => [{ and: filters.map(filter => ({ or: filter(field) })) }];
 }
 
-export function matchWordStart(...prefixes: string[]): FieldFilter {
+export function matchLaterWordStart(...prefixes: string[]): FieldFilter {
   const infixes = prefixes.flatMap(prefix => [` ${prefix}`, `-${prefix}`]);
+  return matchValues('contains', infixes);
+}
+
+export function matchWordStart(...prefixes: string[]): FieldFilter {
   return matchAny(
     matchValues('startsWith', prefixes),
-    matchValues('contains', infixes),
+    matchLaterWordStart(...prefixes),
   );
 }
 

@@ -8,44 +8,11 @@ import {
   type QueryToken,
   type ResidentMatch,
 } from '@foyer/core';
-import {
-  MAX_PAGE_SIZE,
-  type HousingAdapter,
-  type NameCandidate,
-  type NameFilter,
-  type Page,
-} from '../../housing/housing-adapter';
+import type { NameCandidate, Page } from '../../housing/housing-adapter';
 import { createTierFilter } from './candidate-filters';
+import type { CandidateReader, FilterFactory } from './candidate-reader';
 
-const MAX_PAGES_PER_FILTER = 3;
-
-type CandidateSource = Pick<HousingAdapter, 'findNameCandidates'>;
 type CandidateMatch = ResidentMatch<NameCandidate>;
-
-function readPage(
-  source: CandidateSource,
-  filter: NameFilter,
-  pageIndex: number,
-) {
-  return source.findNameCandidates(filter, {
-    offset: pageIndex * MAX_PAGE_SIZE,
-    limit: MAX_PAGE_SIZE,
-  });
-}
-
-export async function* readPages(
-  source: CandidateSource,
-  filter: NameFilter,
-  startIndex = 0,
-): AsyncGenerator<Page<NameCandidate>> {
-  for (let index = startIndex; index < MAX_PAGES_PER_FILTER; index += 1) {
-    const page = await readPage(source, filter, index);
-    yield page;
-    if (!page.hasMore) {
-      return;
-    }
-  }
-}
 
 function mergeCandidates(
   matches: CandidateMatch[],
@@ -81,15 +48,15 @@ function isLimitFilled(
  * read from the highest down, so that the page cap drops only the lowest matches.
  */
 export async function findMatches(
-  source: CandidateSource,
+  reader: CandidateReader,
   tokens: QueryToken[],
   limit: number,
 ): Promise<Page<CandidateMatch>> {
-  const firstPage = await readPage(
-    source,
-    createTierFilter(tokens, 'fuzzy'),
-    0,
-  );
+  const selectTier =
+    (tier: MatchTier): FilterFactory =>
+    isAccentSensitive =>
+      createTierFilter(tokens, tier, isAccentSensitive);
+  const firstPage = await reader.readPage(selectTier('fuzzy'), 0);
   let matches = rankResidents(firstPage.items, tokens);
   if (!firstPage.hasMore) {
     return { items: matches, hasMore: false };
@@ -100,9 +67,8 @@ export async function findMatches(
     if (isLimitFilled(matches, tier, limit)) {
       return { items: matches, hasMore: true };
     }
-    const filter = createTierFilter(tokens, tier);
     const startIndex = tier === 'fuzzy' ? 1 : 0;
-    for await (const page of readPages(source, filter, startIndex)) {
+    for await (const page of reader.readPages(selectTier(tier), startIndex)) {
       matches = mergeCandidates(matches, page.items, tokens);
       hasMore = page.hasMore;
       if (isLimitFilled(matches, tier, limit)) {

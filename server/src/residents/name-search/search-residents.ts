@@ -13,12 +13,8 @@ import type {
   NameCandidate,
 } from '../../housing/housing-adapter';
 import { createSimilarFilter } from './candidate-filters';
-import { findMatches, readPages } from './find-matches';
-
-type SearchAdapter = Pick<
-  HousingAdapter,
-  'findNameCandidates' | 'findResidentsByIds'
->;
+import { CandidateReader } from './candidate-reader';
+import { findMatches } from './find-matches';
 
 /** `NameSearchResult` before the route layer adds photo URLs. */
 export interface HousingSearchResult {
@@ -29,19 +25,22 @@ export interface HousingSearchResult {
 }
 
 async function searchCandidates(
-  adapter: SearchAdapter,
+  reader: CandidateReader,
   tokens: QueryToken[],
   limit: number,
 ) {
-  const { items, hasMore } = await findMatches(adapter, tokens, limit);
+  const { items, hasMore } = await findMatches(reader, tokens, limit);
   if (items.length > 0) {
     return { matches: items, similarCandidates: [], hasMore };
   }
   const candidates: NameCandidate[] = [];
-  for await (const page of readPages(adapter, createSimilarFilter(tokens))) {
+  const pages = reader.readPages(isAccentSensitive =>
+    createSimilarFilter(tokens, isAccentSensitive),
+  );
+  for await (const page of pages) {
     candidates.push(...page.items);
   }
-  // This wider filter also finds a name with both a typo and an accent after it.
+  // This wider filter also finds a name whose accent is close behind a typo.
   const matches = rankResidents(candidates, tokens);
   const similarCandidates =
     matches.length > 0 ? [] : findSimilarResidents(candidates, tokens);
@@ -49,7 +48,7 @@ async function searchCandidates(
 }
 
 async function loadResidents(
-  adapter: SearchAdapter,
+  adapter: HousingAdapter,
   candidates: NameCandidate[],
 ): Promise<Map<string, HousingResident>> {
   const entryIds = candidates.map(({ entryId }) => entryId);
@@ -59,11 +58,11 @@ async function loadResidents(
 }
 
 export async function searchResidents(
-  adapter: SearchAdapter,
+  adapter: HousingAdapter,
   { limit, ...request }: NameSearchRequest & { limit: number },
 ): Promise<HousingSearchResult> {
   const { matches, similarCandidates, hasMore } = await searchCandidates(
-    adapter,
+    new CandidateReader(adapter),
     parseNameQuery(request),
     limit,
   );

@@ -3,6 +3,7 @@ import { getAccentedLetters } from './accented-letters';
 import {
   matchAll,
   matchAny,
+  matchLaterWordStart,
   matchValues,
   matchWordEnd,
   matchWordStart,
@@ -13,57 +14,85 @@ const FUZZY_HEAD_LENGTH = 4;
 /** Shorter variants, such as "al", occur inside too many names for `contains`. */
 const MIN_CONTAINED_VARIANT_LENGTH = 4;
 
+export interface HeadOptions {
+  /** How many leading letters of a token the filter compares. */
+  headLength: number;
+  isAccentSensitive: boolean;
+}
+
+function matchInitials(initials: string[]): FieldFilter {
+  if (initials.length === 0) {
+    return matchAny();
+  }
+  return matchAny(
+    matchValues('startsWith', initials),
+    matchAll(
+      matchValues('contains', [' ', '-']),
+      matchLaterWordStart(...initials),
+    ),
+  );
+}
+
 /**
- * A stored name that folds to `letters` but differs from them has a first
- * accent or punctuation mark, and is plain up to there. Listing those starts
- * ("bó", "bož", "bozí") grows linearly, where listing spellings is exponential.
+ * A stored name that folds to `letters` but differs from them is plain up to
+ * its first accent or punctuation mark. Listing those starts ("bó", "bož",
+ * "bozí") grows linearly, where listing whole spellings grows exponentially.
+ * Each list follows a short condition, so that a database skips it for most rows.
  */
-function matchAccentedStart(letters: string[]): FieldFilter {
+function matchAccentedStart(
+  letters: string[],
+  isAccentSensitive: boolean,
+): FieldFilter {
   const filters = letters.map((letter, index) => {
-    const accentedLetters = getAccentedLetters(letter);
+    const accentedLetters = isAccentSensitive ? getAccentedLetters(letter) : [];
     if (index === 0) {
-      return matchWordStart(...accentedLetters);
+      return matchInitials(accentedLetters);
     }
     const head = letters.slice(0, index).join('');
     const punctuation = ["'", '’', '.', ` ${letter}`, `-${letter}`];
-    return matchValues(
-      'contains',
-      [...accentedLetters, ...punctuation].map(next => head + next),
+    const starts = [...accentedLetters, ...punctuation].map(
+      next => head + next,
     );
+    return matchAll(matchWordStart(head), matchValues('contains', starts));
   });
   return matchAny(...filters);
 }
 
-/** Selects by the first `headLength` letters of `token`, and by its end. */
+/** Selects by the head of the token and by its end, which excludes most longer names. */
 export function matchExact(
   { text, spelling }: QueryToken,
-  headLength: number,
+  { headLength, isAccentSensitive }: HeadOptions,
 ): FieldFilter {
   const letters = [...text];
   const head = letters.slice(0, headLength);
   const lastLetter = letters.slice(-1).join('');
+  const accentedEndings = isAccentSensitive
+    ? getAccentedLetters(lastLetter)
+    : [];
   const endFilter =
     letters.length <= headLength
-      ? matchWordEnd(text, spelling)
+      ? matchWordEnd(text)
       : matchAny(
-          matchWordEnd(lastLetter, spelling),
-          matchValues('contains', getAccentedLetters(lastLetter)),
+          matchWordEnd(lastLetter),
+          matchValues('contains', accentedEndings),
         );
   return matchAny(
-    matchAll(matchWordStart(head.join(''), spelling), endFilter),
-    matchAccentedStart(head),
+    matchValues('equals', [spelling]),
+    matchAll(matchWordStart(head.join('')), endFilter),
+    matchAccentedStart(head, isAccentSensitive),
   );
 }
 
-/** Selects by the first `headLength` letters of `token`. */
+/** The typed `spelling` covers accented letters that `getAccentedLetters` does not list. */
 export function matchPrefix(
   { text, spelling }: QueryToken,
-  headLength: number,
+  { headLength, isAccentSensitive }: HeadOptions,
 ): FieldFilter {
   const head = [...text].slice(0, headLength);
   return matchAny(
-    matchWordStart(head.join(''), spelling),
-    matchAccentedStart(head),
+    matchValues('startsWith', [spelling]),
+    matchWordStart(head.join('')),
+    matchAccentedStart(head, isAccentSensitive),
   );
 }
 
@@ -106,10 +135,15 @@ export function matchFuzzy({ text }: QueryToken): FieldFilter {
   const head = letters.slice(0, FUZZY_HEAD_LENGTH);
   const editsInHead = head.map((letter, index) => {
     const before = letters.slice(0, index);
-    const transposition = [...before, letters[index + 1], letter].join('');
+    const transposedHead = [
+      ...before,
+      letters[index + 1],
+      letter,
+      ...head.slice(index + 2),
+    ];
     return matchAny(
       matchAroundEdit(before, letters.slice(index + editLength)),
-      matchWordStart(transposition + head.slice(index + 2).join('')),
+      matchValues('contains', [transposedHead.join('')]),
     );
   });
   return matchAny(...editsInHead, matchWordStart(head.join('')));
