@@ -125,6 +125,10 @@ button:active {
   box-shadow: 0 0 0 3px var(--primary);
 }
 
+.login {
+  margin-bottom: 16px;
+}
+
 .login p {
   width: 100%;
 }

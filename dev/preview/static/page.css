@@ -88,7 +88,7 @@ body {
       0 28px 60px 10px #00000045;
     outline: 2px solid #101010;
     outline-offset: -1px;
-    scale: var(--phone-scale);
+    transform: scale(var(--phone-scale));
   }
 
   .system-bars {
