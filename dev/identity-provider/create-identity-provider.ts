@@ -93,12 +93,13 @@ export async function resolveUsername(
  * accepts plain HTTP only on loopback, so its own endpoints stay there.
  */
 export function setAuthorizationHost(provider: Provider, hostname: string) {
-  const endpoint = new URL(provider.pathFor('authorization'), provider.issuer);
-  endpoint.hostname = hostname;
   provider.use(async (context, next) => {
     await next();
     if (context.path === '/.well-known/openid-configuration') {
-      Object.assign(context.body, { authorization_endpoint: endpoint.href });
+      const metadata = context.body as { authorization_endpoint: string };
+      const endpoint = new URL(metadata.authorization_endpoint);
+      endpoint.hostname = hostname;
+      metadata.authorization_endpoint = endpoint.href;
     }
   });
 }
