@@ -19,10 +19,12 @@ import {
   getHeading,
   getScanRows,
   getTexts,
+  queryButton,
   queryHeading,
   queryPhoto,
 } from '../support/screen-queries';
 import {
+  DEBOUNCE_DELAY_MS,
   enterText,
   openNameSearch,
   openTab,
@@ -164,6 +166,17 @@ describe('Name mode requests', () => {
     expect(getSearchedNames(residentApi)).toEqual(expectedNames);
   });
 
+  test('rejects oversized text without a request', async () => {
+    const { residentApi } = await renderSignedInApp();
+
+    await searchByName('Ortiz '.repeat(100));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /at most \d+ characters/,
+    );
+    expect(getSearchedNames(residentApi)).toEqual([]);
+  });
+
   test('sends one request for keystrokes less than 300 ms apart', async () => {
     const { residentApi } = await renderSignedInApp();
     await openNameSearch();
@@ -285,7 +298,7 @@ describe('Name mode results', () => {
     await searchByName('Kathrin');
 
     await pressButton('Did you mean Kathryn');
-    await advanceTime(300);
+    await advanceTime(DEBOUNCE_DELAY_MS);
 
     expect(screen.getByLabelText('Resident name')).toHaveDisplayValue(
       'Kathryn',
@@ -317,6 +330,16 @@ describe('Name mode results', () => {
     await searchByName('Ka');
 
     expect(screen.getByText(/There may be more matches/)).toBeVisible();
+  });
+
+  test('removes the results on "Clear text"', async () => {
+    await renderSignedInApp();
+    await searchByName('Ortiz');
+
+    await pressButton('Clear text');
+    await advanceTime(DEBOUNCE_DELAY_MS);
+
+    expect(queryButton('Bill Ortiz')).not.toBeOnTheScreen();
   });
 
   test('marks a confidential resident', async () => {

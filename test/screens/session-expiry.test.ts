@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import {
-  changeAppState,
+  advanceTime,
   emitEvent,
   getScanner,
   scanCard,
@@ -30,11 +30,10 @@ import {
 
 const BANNER_TITLE = 'Your session expired';
 
-/** Resumes the app after the session's `expiresAt`. */
+/** Moves the clock past the session's `expiresAt`, which the app checks every minute. */
 async function expireSession() {
-  await changeAppState('background');
   jest.setSystemTime(NOW + 13 * millisecondsInHour);
-  await changeAppState('active');
+  await advanceTime(millisecondsInMinute);
 }
 
 describe('banner', () => {

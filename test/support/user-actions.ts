@@ -3,7 +3,7 @@ import { advanceTime, emitEvent } from './device-events';
 import { alder } from './fixtures';
 import { getButton, getSignInBrowser } from './screen-queries';
 
-const DEBOUNCE_DELAY_MS = 300;
+export const DEBOUNCE_DELAY_MS = 300;
 
 export function pressButton(name) {
   return emitEvent(getButton(name), 'press');
