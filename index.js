@@ -4,7 +4,7 @@ import { App } from './App';
 import { registerHeadlessTask } from './src/platform/background-scheduler';
 import { createNativeDependencies } from './src/platform/native-dependencies';
 import { createAppStore } from './src/redux/store';
-import { runBackgroundTask } from './src/redux/thunks/lifecycle';
+import { restoreAndProcessQueue } from './src/redux/thunks/lifecycle';
 
 const dependencies = createNativeDependencies();
 
@@ -17,4 +17,4 @@ function Root() {
 }
 
 registerRootComponent(Root);
-registerHeadlessTask(() => store.dispatch(runBackgroundTask()));
+registerHeadlessTask(() => store.dispatch(restoreAndProcessQueue()));

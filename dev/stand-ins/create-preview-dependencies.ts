@@ -32,6 +32,7 @@ export function createPreviewDependencies(): AppDependencies {
     clearImageCache,
     connectivity,
     playHaptic: ignoreCall,
+    announceMessage: ignoreCall,
     backgroundScheduler: { scheduleTask: ignoreCall },
     cryptography,
     display: {

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useDependencies } from './use-dependencies';
 
-/** Has VoiceOver or TalkBack speak `message` whenever it changes. */
+/** Has the screen reader speak `message` whenever it changes. */
 export function useAnnouncement(message: string | undefined) {
+  const { announceMessage } = useDependencies();
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(message);
     }
-  }, [message]);
+  }, [announceMessage, message]);
 }

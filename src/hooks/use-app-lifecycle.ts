@@ -5,7 +5,7 @@ import { useStoreDispatch } from '../redux/store-hooks';
 import {
   handleConnectivityChange,
   handleForegroundChange,
-  runBackgroundTask,
+  restoreAndProcessQueue,
 } from '../redux/thunks/lifecycle';
 import { useDependencies } from './use-dependencies';
 
@@ -16,7 +16,9 @@ export function useAppLifecycle() {
 
   useEffect(() => {
     void display.enableScreenPrivacy();
-    void backgroundScheduler.scheduleTask(() => dispatch(runBackgroundTask()));
+    void backgroundScheduler.scheduleTask(() =>
+      dispatch(restoreAndProcessQueue()),
+    );
     // iOS also starts the app in the background, to run the background task.
     dispatch(handleForegroundChange(AppState.currentState !== 'background'));
 

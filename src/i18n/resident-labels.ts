@@ -8,6 +8,8 @@ import {
 import type { TFunction } from 'i18next';
 import { formatCalendarDate, getToday } from '../services/format/dates';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function joinDetails(
   ...details: (string | false | undefined)[]
 ): string {
@@ -45,7 +47,10 @@ export function formatDateRange(
 ): string {
   const start = formatCalendarDate(startDate);
   return endDate
-    ? t('resident.dateRange', { start, end: formatCalendarDate(endDate) })
+    ? t('resident.dateRange', {
+        start,
+        end: formatCalendarDate(endDate).replaceAll(' ', NO_BREAK_SPACE),
+      })
     : t('resident.openDateRange', { start });
 }
 

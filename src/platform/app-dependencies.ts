@@ -95,6 +95,8 @@ export interface AppDependencies {
   clearImageCache(): Promise<void>;
   connectivity: Connectivity;
   playHaptic(effect: HapticEffect): void;
+  /** Has VoiceOver or TalkBack speak `message`. */
+  announceMessage(message: string): void;
   backgroundScheduler: BackgroundScheduler;
   cryptography: Cryptography;
   display: Display;

@@ -18,6 +18,7 @@ import { playHaptic } from './haptics';
 import { clearImageCache, RemoteImage } from './RemoteImage';
 import { BarcodeScanner } from './scanner/BarcodeScanner';
 import { createCameraPermission } from './scanner/camera-permission';
+import { announceMessage } from './screen-reader';
 import { SignInBrowser } from './SignInBrowser';
 
 export function createNativeDependencies(): AppDependencies {
@@ -35,6 +36,7 @@ export function createNativeDependencies(): AppDependencies {
     clearImageCache,
     connectivity: createConnectivity(),
     playHaptic,
+    announceMessage,
     backgroundScheduler,
     cryptography,
     display: {

@@ -31,7 +31,7 @@ export const sizes = {
   emblem: 64,
   thumbnail: 72,
   emblemLarge: 88,
-  minTextColumn: 92,
+  minTextColumn: 128,
   portraitSmall: 144,
   portrait: 184,
   scanFeedbackShort: 108,

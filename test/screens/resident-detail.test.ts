@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { palettes } from '../../src/themes/palettes';
 import { emitEvent, scanCard } from '../support/device-events';
 import {
@@ -29,11 +28,12 @@ const upcomingAssignment = createAssignment({
 
 /** Scans William Ortiz with `residentFields` replaced. */
 async function renderResidentDetail(residentFields = {}, options = {}) {
-  await renderSignedInApp({
+  const dependencies = await renderSignedInApp({
     residents: [{ ...williamOrtiz, ...residentFields }],
     ...options,
   });
   await scanCard('A0012345');
+  return dependencies;
 }
 
 function getInitials() {
@@ -207,11 +207,11 @@ describe('warnings', () => {
   });
 
   test('announces the name and residency to a screen reader', async () => {
-    await renderResidentDetail({ status: 'CheckedOut' });
+    const { announceMessage } = await renderResidentDetail({
+      status: 'CheckedOut',
+    });
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Bill Ortiz. Checked out',
-    );
+    expect(announceMessage).toHaveBeenLastCalledWith('Bill Ortiz. Checked out');
   });
 });
 

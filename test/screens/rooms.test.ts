@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ResidentApiError } from '../../src/services/api/resident-api';
 import {
+  advanceTime,
   changeAppState,
   disconnectNetwork,
   scanCard,
@@ -213,5 +214,17 @@ describe('failures', () => {
 
     expect(getButton('This may be out of date')).toBeVisible();
     expect(getButton('Bill Ortiz')).toBeVisible();
+  });
+
+  test('loads the occupants again when the user returns minutes later', async () => {
+    const { residentApi } = await renderSignedInApp();
+    await openRoom('Oak Hall', 'Room 214');
+    await openTab('Scan');
+    residentApi.residents = [andreWallace];
+    await advanceTime(120_000);
+
+    await openTab('Rooms');
+
+    expect(queryButton('Bill Ortiz')).toBeNull();
   });
 });

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { runBackgroundTask } from '../../src/redux/thunks/lifecycle';
+import { restoreAndProcessQueue } from '../../src/redux/thunks/lifecycle';
 import { startSignedInApp } from './store-harness';
 
 const TASK_INTERVAL_MS = 15 * millisecondsInMinute;
@@ -17,7 +17,7 @@ async function runHeadlessTasks(runCount) {
   for (let runIndex = 0; runIndex < runCount; runIndex++) {
     app.replaceProcess();
     jest.setSystemTime(Date.now() + TASK_INTERVAL_MS);
-    await app.store.dispatch(runBackgroundTask());
+    await app.store.dispatch(restoreAndProcessQueue());
   }
 }
 
@@ -49,13 +49,13 @@ describe('while the keychain is locked', () => {
   test('changes nothing in storage', async () => {
     const initialEntries = new Map(app.storage.entries);
 
-    await app.store.dispatch(runBackgroundTask());
+    await app.store.dispatch(restoreAndProcessQueue());
 
     expect(app.storage.entries).toEqual(initialEntries);
   });
 
   test('leaves the process able to restore the scan when the app opens', async () => {
-    await app.store.dispatch(runBackgroundTask());
+    await app.store.dispatch(restoreAndProcessQueue());
 
     await app.openApp();
 

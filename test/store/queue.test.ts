@@ -3,7 +3,7 @@ import { scansRemoved } from '../../src/redux/slices/scans-slice';
 import {
   handleConnectivityChange,
   handleForegroundChange,
-  runBackgroundTask,
+  restoreAndProcessQueue,
 } from '../../src/redux/thunks/lifecycle';
 import { retryLookup } from '../../src/redux/thunks/lookups';
 import { ResidentApiError } from '../../src/services/api/resident-api';
@@ -139,7 +139,7 @@ describe('with three waiting jobs', () => {
   test.each([
     ['a reconnect', handleConnectivityChange(true)],
     ['a resume', handleForegroundChange(true)],
-    ['the background task', runBackgroundTask()],
+    ['the background task', restoreAndProcessQueue()],
   ])('%s runs them at once in creation order', async (_description, action) => {
     await app.dispatch(action);
 

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { runBackgroundTask } from '../../src/redux/thunks/lifecycle';
+import { restoreAndProcessQueue } from '../../src/redux/thunks/lifecycle';
 import {
   changeRetention,
   toggleScanFlag,
@@ -55,7 +55,7 @@ test('purges in the background task, also under an expired session', async () =>
   app.replaceProcess();
   jest.setSystemTime(NOW + 8 * millisecondsInDay);
 
-  await app.store.dispatch(runBackgroundTask());
+  await app.store.dispatch(restoreAndProcessQueue());
 
   expect(app.storedRecords).toEqual([]);
 });

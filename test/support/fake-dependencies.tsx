@@ -51,6 +51,7 @@ export function createFakeDependencies({
     clearImageCache: jest.fn(),
     connectivity: createFakeConnectivity(),
     playHaptic: jest.fn(),
+    announceMessage: jest.fn(),
     backgroundScheduler: { scheduleTask: jest.fn() },
     cryptography: {
       createUuid: () => randomUUID(),

@@ -3,6 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/use-announcement';
+import {
+  useRefetchWhenStale,
+  type RefetchableQuery,
+} from '../../hooks/use-refetch-when-stale';
 import type { ApiFailure } from '../../services/api/api-result';
 import type { ApiErrorKind } from '../../services/api/resident-api';
 import { layoutStyles } from '../../themes/layout-styles';
@@ -19,11 +23,10 @@ const PERMANENT_ERROR_KINDS: ApiErrorKind[] = [
   'notFound',
 ];
 
-export interface QueryState<Data> {
+export interface QueryState<Data> extends RefetchableQuery {
   currentData?: Data;
   error?: ApiFailure | SerializedError;
   isFetching: boolean;
-  refetch(): unknown;
 }
 
 interface QueryViewProps<Data> {
@@ -53,6 +56,7 @@ export function QueryView<Data>({
   const { t } = useTranslation();
   const { currentData, refetch } = query;
   const errorKind = getErrorKind(query);
+  useRefetchWhenStale(query);
   useAnnouncement(errorKind && describeFailure(t, errorKind).title);
 
   if (errorKind === 'forbidden' && forbiddenContent) {

@@ -36,7 +36,7 @@ function restoreState(): Thunk<Promise<void>> {
 }
 
 /** Restores the stored state if necessary, then purges old scans and runs every waiting job. */
-export function runBackgroundTask(): Thunk<Promise<void>> {
+export function restoreAndProcessQueue(): Thunk<Promise<void>> {
   return async (dispatch, getState) => {
     await dispatch(restoreState());
     if (selectStorageStatus(getState()) === 'open') {
@@ -50,7 +50,7 @@ export function handleConnectivityChange(isConnected: boolean): Thunk {
   return dispatch => {
     dispatch(connectivityChanged(isConnected));
     if (isConnected) {
-      void dispatch(runBackgroundTask());
+      void dispatch(restoreAndProcessQueue());
     }
   };
 }
@@ -59,7 +59,7 @@ export function handleForegroundChange(isForeground: boolean): Thunk {
   return dispatch => {
     dispatch(foregroundChanged(isForeground));
     if (isForeground) {
-      void dispatch(runBackgroundTask());
+      void dispatch(restoreAndProcessQueue());
     }
   };
 }

@@ -3,6 +3,7 @@ import { Touchable } from '../../components/buttons/Touchable';
 import { Icon } from '../../components/icons/Icon';
 import type { LucideIcon } from '../../components/icons/icons';
 import { ThemedText } from '../../components/text/ThemedText';
+import { useIsShortScreen } from '../../hooks/use-is-short-screen';
 import { radii, sizes, spacing } from '../../themes/metrics';
 import { createThemedStyles } from '../../themes/theme-context';
 
@@ -21,6 +22,7 @@ export function CameraControl({
   onPress,
 }: CameraControlProps) {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   return (
     <Touchable
       role={isOn === undefined ? 'button' : 'switch'}
@@ -31,7 +33,7 @@ export function CameraControl({
       <View style={[styles.circle, isOn && styles.activeCircle]}>
         <Icon icon={icon} color={isOn ? 'onPrimary' : 'text'} />
       </View>
-      <ThemedText variant="caption" isFitted>
+      <ThemedText variant={isShortScreen ? 'badge' : 'caption'} isFitted>
         {label}
       </ThemedText>
     </Touchable>

@@ -48,7 +48,9 @@ export function ScanStatusPills({ latestLookup }: ScanStatusPillsProps) {
         <ThemedText isBold numberOfLines={1} style={layoutStyles.shrink}>
           {assignedBuildingName ?? t('myBuilding.title')}
         </ThemedText>
-        <Icon icon={ChevronDownIcon} size={sizes.iconSmall} />
+        {waitingCount === 0 && (
+          <Icon icon={ChevronDownIcon} size={sizes.iconSmall} />
+        )}
       </Touchable>
       {waitingCount > 0 && (
         <Touchable

@@ -4,7 +4,7 @@ import { MessageView } from '../../components/feedback/MessageView';
 import { LockIcon } from '../../components/icons/icons';
 import { Screen } from '../../components/layout/Screen';
 import { useStoreDispatch } from '../../redux/store-hooks';
-import { runBackgroundTask } from '../../redux/thunks/lifecycle';
+import { restoreAndProcessQueue } from '../../redux/thunks/lifecycle';
 
 export function StorageErrorScreen() {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function StorageErrorScreen() {
       >
         <PillButton
           label={t('action.retry')}
-          onPress={() => dispatch(runBackgroundTask())}
+          onPress={() => dispatch(restoreAndProcessQueue())}
         />
       </MessageView>
     </Screen>
