@@ -1,6 +1,6 @@
 import type { InstitutionFileInput } from '@foyer/server/institutions/institution-file';
 
-export interface DevInstitution {
+interface DevInstitution {
   settings: Omit<InstitutionFileInput, 'id' | 'identityProvider' | 'housing'>;
   adapter: 'rest' | 'starrez';
   brandColor: string;
@@ -14,7 +14,7 @@ const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
 
 export const DEV_INSTITUTIONS = {
   alder: {
-    settings: { name: 'Alder University', timeZone, ageThresholds: [18, 21] },
+    settings: { name: 'Alder University', timeZone },
     adapter: 'rest',
     brandColor: '#7a1f35',
     portOffset: 1,

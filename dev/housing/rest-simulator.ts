@@ -14,7 +14,7 @@ import { createErrorMiddleware, HttpError } from './http-error';
 import { RestDirectory } from './rest-directory';
 import { authorizeLogin, getRights, type StaffRights } from './staff-rights';
 
-export interface RestSimulatorOptions {
+interface RestSimulatorOptions {
   campus: Campus;
   /** Returns undefined for an invalid or expired `accessToken`. */
   resolveUsername(

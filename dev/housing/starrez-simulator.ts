@@ -15,11 +15,9 @@ import { createTables } from './starrez/create-tables';
 import { parseSelectBody } from './starrez/parse-select-body';
 import { runSelect } from './starrez/run-select';
 
-export { STARREZ_TOKENS } from './starrez/tokens';
-
 export const STARREZ_BASE_PATH = '/StarRezREST/services';
 
-export interface StarRezSimulatorOptions extends Partial<StarRezBehavior> {
+interface StarRezSimulatorOptions extends Partial<StarRezBehavior> {
   campus: Campus;
 }
 

@@ -1,4 +1,4 @@
-import type { FindAccount } from 'oidc-provider';
+import type { FindAccount, Provider } from 'oidc-provider';
 import { TEST_LOGINS, TEST_PASSWORD, type TestLogin } from '../test-logins';
 
 /** The `sub` claim differs from the username, as it does on a real campus. */
@@ -6,7 +6,7 @@ function getAccountId({ username }: TestLogin): string {
   return `staff-${username}`;
 }
 
-export function findLogin(accountId: string): TestLogin | undefined {
+function findLogin(accountId: string): TestLogin | undefined {
   return TEST_LOGINS.find(login => getAccountId(login) === accountId);
 }
 
@@ -35,3 +35,12 @@ export const findAccount: FindAccount = (_context, accountId) => {
     }
   );
 };
+
+/** Returns undefined when `accessToken` is unknown, expired or revoked. */
+export async function resolveUsername(
+  provider: Provider,
+  accessToken: string,
+): Promise<string | undefined> {
+  const token = await provider.AccessToken.find(accessToken);
+  return token?.isValid ? findLogin(token.accountId)?.username : undefined;
+}

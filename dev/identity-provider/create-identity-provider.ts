@@ -1,7 +1,7 @@
 import { generateKeyPair, randomBytes } from 'node:crypto';
 import { promisify } from 'node:util';
 import { Provider, type KoaContextWithOIDC } from 'oidc-provider';
-import { findAccount, findLogin } from './accounts';
+import { findAccount } from './accounts';
 import { MemoryAdapter } from './memory-adapter';
 import { renderErrorPage, type CampusBrand } from './pages';
 
@@ -17,7 +17,6 @@ interface IdentityProviderOptions {
   issuer: string;
   backendUrl: string;
   brand: CampusBrand;
-  accessTokenTtlSeconds?: number;
 }
 
 // On Node 20, exporting a key from generateKeyPairSync can deadlock with garbage collection.
@@ -40,7 +39,6 @@ export function createIdentityProvider({
   issuer,
   backendUrl,
   brand,
-  accessTokenTtlSeconds = HOUR_SECONDS,
 }: IdentityProviderOptions): Provider {
   return new Provider(issuer, {
     adapter: MemoryAdapter,
@@ -69,37 +67,12 @@ export function createIdentityProvider({
       context.body = renderErrorPage(brand, description ?? error);
     },
     ttl: {
-      AccessToken: accessTokenTtlSeconds,
+      AccessToken: HOUR_SECONDS,
       IdToken: HOUR_SECONDS,
       Interaction: HOUR_SECONDS,
       Grant: DAY_SECONDS,
       RefreshToken: DAY_SECONDS,
       Session: DAY_SECONDS,
     },
-  });
-}
-
-/** Returns undefined when `accessToken` is unknown, expired or revoked. */
-export async function resolveUsername(
-  provider: Provider,
-  accessToken: string,
-): Promise<string | undefined> {
-  const token = await provider.AccessToken.find(accessToken);
-  return token?.isValid ? findLogin(token.accountId)?.username : undefined;
-}
-
-/**
- * Moves the one endpoint that a browser opens to `hostname`. The backend
- * accepts plain HTTP only on loopback, so its own endpoints stay there.
- */
-export function setAuthorizationHost(provider: Provider, hostname: string) {
-  provider.use(async (context, next) => {
-    await next();
-    if (context.path === '/.well-known/openid-configuration') {
-      const metadata = context.body as { authorization_endpoint: string };
-      const endpoint = new URL(metadata.authorization_endpoint);
-      endpoint.hostname = hostname;
-      metadata.authorization_endpoint = endpoint.href;
-    }
   });
 }

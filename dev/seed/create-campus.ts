@@ -28,7 +28,7 @@ const WEIGHTED_STATUSES = [
   { weight: 1, value: 'Cancelled' },
 ] as const;
 
-export interface CampusOptions {
+interface CampusOptions {
   seed?: number;
   /** Includes the fixture residents, who are always present. */
   residentCount?: number;

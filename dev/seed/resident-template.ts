@@ -12,6 +12,9 @@ const TERM_OFFSETS = {
 /** Leaves two months before any seeded age changes. */
 const MAX_DAYS_SINCE_BIRTHDAY = 300;
 
+/** The distance between the birthdays of consecutive entry IDs. */
+const BIRTHDAY_STEP_DAYS = 97;
+
 export interface BookingTemplate {
   room: Room;
   bed: Booking['bed'];
@@ -68,7 +71,7 @@ export function createResident(
 ): CampusResident {
   const { entryId, age, status, bookings } = template;
   const daysSinceBirthday =
-    1 + ((Number(entryId) * 97) % MAX_DAYS_SINCE_BIRTHDAY);
+    1 + ((Number(entryId) * BIRTHDAY_STEP_DAYS) % MAX_DAYS_SINCE_BIRTHDAY);
   return {
     dateOfBirth: age
       ? shiftDate(today, { years: -age, days: -daysSinceBirthday })

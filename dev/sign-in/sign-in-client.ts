@@ -11,7 +11,7 @@ import { TEST_PASSWORD, type TestLogin } from '../test-logins';
 
 const TOKEN_LINK_PATH = '/auth/link';
 
-export interface Page {
+interface Page {
   url: URL;
   status: number;
   headers: Headers;
@@ -82,19 +82,18 @@ export class SignInClient {
     return this.loadPage(actionUrl, { ...options, method: 'POST', body });
   }
 
-  submitCredentials(
-    page: Page,
-    username: string,
-    options: RedirectOptions & { password?: string } = {},
+  /** Opens the identity provider's page and submits the credentials of `username`. */
+  async authenticateUser(
+    username: TestLogin['username'],
+    options?: RedirectOptions,
   ): Promise<Page> {
-    const { password = TEST_PASSWORD, stopAtPath } = options;
-    return this.submitForm(page, { username, password }, { stopAtPath });
+    const credentials = { username, password: TEST_PASSWORD };
+    return this.submitForm(await this.openSignInPage(), credentials, options);
   }
 
   /** Signs in as `username`, links its StarRez token if asked, and returns the one-time code. */
   async requestCode(username: TestLogin['username']): Promise<string> {
-    const signInPage = await this.openSignInPage();
-    let page = await this.submitCredentials(signInPage, username);
+    let page = await this.authenticateUser(username);
     if (page.url.pathname === TOKEN_LINK_PATH) {
       page = await this.submitForm(page, { token: STARREZ_TOKENS[username] });
     }

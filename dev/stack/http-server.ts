@@ -3,7 +3,7 @@ import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { SetupError } from './setup-error';
 
-export interface HttpServer {
+interface HttpServer {
   server: Server;
   port: number;
   /** The loopback origin. */

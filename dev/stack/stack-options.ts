@@ -1,6 +1,5 @@
 import type { RequestListener } from 'node:http';
 import type { AppOptions } from '@foyer/server/create-app';
-import type { InstitutionFileInput } from '@foyer/server/institutions/institution-file';
 import type { InstitutionId } from '../institutions';
 import type { Campus } from '../seed/campus';
 
@@ -13,10 +12,7 @@ export interface StackOptions {
   devHost?: string;
   /** Replaces an institution's seeded data. */
   campuses?: Partial<Record<InstitutionId, Campus>>;
-  /** The lifetime of the identity providers' access tokens. */
-  accessTokenTtlSeconds?: number;
   backendOptions?: Partial<AppOptions>;
-  configureInstitution?(definition: InstitutionFileInput): InstitutionFileInput;
   wrapBackend?(backend: RequestListener): RequestListener;
   wrapSimulator?(
     simulator: RequestListener,
@@ -31,7 +27,7 @@ export interface StackContext extends StackOptions {
   cleanups: Cleanup[];
 }
 
-/** Returns where a server that the phone connects to listens. */
+/** Returns the listening port and address of a server that the phone connects to. */
 export function getPublicBinding(
   { basePort, devHost }: StackOptions,
   portOffset = 0,

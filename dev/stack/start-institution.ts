@@ -6,11 +6,11 @@ import {
   createStarRezConfig,
   createStarRezSimulator,
 } from '../housing/starrez-simulator';
+import { resolveUsername } from '../identity-provider/accounts';
+import { setAuthorizationHost } from '../identity-provider/authorization-host';
 import {
   CLIENT_CREDENTIALS,
   createIdentityProvider,
-  resolveUsername,
-  setAuthorizationHost,
 } from '../identity-provider/create-identity-provider';
 import { createSignInApp } from '../identity-provider/create-sign-in-app';
 import { DEV_INSTITUTIONS, type InstitutionId } from '../institutions';
@@ -29,12 +29,7 @@ async function startIdentityProvider(
   context.cleanups.push(stop);
 
   const brand = { name: settings.name, brandColor };
-  const provider = createIdentityProvider({
-    issuer: url,
-    backendUrl,
-    brand,
-    accessTokenTtlSeconds: context.accessTokenTtlSeconds,
-  });
+  const provider = createIdentityProvider({ issuer: url, backendUrl, brand });
   if (context.devHost) {
     setAuthorizationHost(provider, context.devHost);
   }
@@ -88,8 +83,6 @@ export async function startInstitution(
     campus,
     housingUrl: housing.baseUrl,
     identityProvider: provider,
-    definition: institutionFileSchema.parse(
-      context.configureInstitution?.(definition) ?? definition,
-    ),
+    definition: institutionFileSchema.parse(definition),
   };
 }

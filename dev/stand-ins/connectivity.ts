@@ -1,8 +1,4 @@
 import type { Connectivity } from '../../src/platform/app-dependencies';
-import {
-  ResidentApiError,
-  type ResidentApi,
-} from '../../src/services/api/resident-api';
 import { getDeviceState } from './device-state';
 
 function isConnected(): boolean {
@@ -29,15 +25,3 @@ export const connectivity: Connectivity = {
     return () => subscription.abort();
   },
 };
-
-async function rejectRequest(): Promise<never> {
-  throw new ResidentApiError('network');
-}
-
-/** Makes every method of `residentApi` fail while the Network control is Offline. */
-export function addOfflineSwitch(residentApi: ResidentApi): ResidentApi {
-  return new Proxy(residentApi, {
-    get: (target, method: keyof ResidentApi) =>
-      getDeviceState().network === 'offline' ? rejectRequest : target[method],
-  });
-}

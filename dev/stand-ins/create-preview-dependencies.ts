@@ -1,11 +1,12 @@
-import packageManifest from '../../package.json';
+import appConfig from '../../app.json';
 import type { AppDependencies } from '../../src/platform/app-dependencies';
 import { createHttpResidentApi } from '../../src/services/api/http-resident-api';
 import { BarcodeScanner } from './BarcodeScanner';
 import { cameraPermission } from './camera-permission';
-import { addOfflineSwitch, connectivity } from './connectivity';
+import { connectivity } from './connectivity';
 import { cryptography } from './cryptography';
 import { clearImageCache } from './image-cache';
+import { addOfflineSwitch } from './offline-switch';
 import { RemoteImage } from './RemoteImage';
 import { SignInBrowser } from './SignInBrowser';
 import { storage } from './storage';
@@ -22,7 +23,7 @@ export function createPreviewDependencies(): AppDependencies {
   const { locale, hour12 } = timeFormat.resolvedOptions();
 
   return {
-    appVersion: packageManifest.version,
+    appVersion: appConfig.expo.version,
     residentApi: addOfflineSwitch(residentApi),
     openStorage: async () => storage,
     BarcodeScanner,

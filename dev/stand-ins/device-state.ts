@@ -27,7 +27,7 @@ export function setDeviceState(changes: Partial<DeviceState>) {
   window.dispatchEvent(new StorageEvent('storage'));
 }
 
-export function subscribeToDeviceState(listener: () => void): () => void {
+function subscribeToDeviceState(listener: () => void): () => void {
   window.addEventListener('storage', listener);
   return () => window.removeEventListener('storage', listener);
 }

@@ -53,6 +53,7 @@ function createEntryRow(
       DOB: dateOfBirth ? formatTimestamp(dateOfBirth) : NULL_DATES[nullDate],
       DirectoryFlagPrivacy: resident.isConfidential ?? false,
       Testing: false,
+      // A sensitive field that the adapter's allowlist must drop.
       PinNumber: 4821,
     },
   };

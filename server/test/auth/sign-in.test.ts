@@ -11,13 +11,9 @@ const beforeProvider = {
 };
 
 async function requestCallbackUrl(client) {
-  const page = await client.submitCredentials(
-    await client.openSignInPage(),
-    'director',
-    {
-      stopAtPath: '/auth/oidc/callback',
-    },
-  );
+  const page = await client.authenticateUser('director', {
+    stopAtPath: '/auth/oidc/callback',
+  });
   return page.url;
 }
 

@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  createStarRezSimulator,
-  STARREZ_TOKENS,
-} from '../../../dev/housing/starrez-simulator';
+import { createStarRezSimulator } from '../../../dev/housing/starrez-simulator';
+import { STARREZ_TOKENS } from '../../../dev/housing/starrez/tokens';
 import { startTestStack } from '../support/test-stack';
 
 const stack = await startTestStack();
@@ -11,10 +9,7 @@ const validForm = { token: STARREZ_TOKENS.director };
 
 async function signInAtProvider(username = 'director') {
   const client = stack.createSignInClient('lakemont');
-  const page = await client.submitCredentials(
-    await client.openSignInPage(),
-    username,
-  );
+  const page = await client.authenticateUser(username);
   return { client, page };
 }
 

@@ -1,7 +1,7 @@
 import type { RequestListener } from 'node:http';
 import type { Provider } from 'oidc-provider';
 import { escapeIdentifier, type Pool } from 'pg';
-import { STARREZ_TOKENS } from '../../../dev/housing/starrez-simulator';
+import { STARREZ_TOKENS } from '../../../dev/housing/starrez/tokens';
 import { CLIENT_CREDENTIALS } from '../../../dev/identity-provider/create-identity-provider';
 import { FIXTURE_RESIDENTS } from '../../../dev/seed/fixture-residents';
 

@@ -2,8 +2,8 @@ import { createRestSimulator } from '../../../../dev/housing/rest-simulator';
 import {
   createStarRezConfig,
   createStarRezSimulator,
-  STARREZ_TOKENS,
 } from '../../../../dev/housing/starrez-simulator';
+import { STARREZ_TOKENS } from '../../../../dev/housing/starrez/tokens';
 import { createCampus } from '../../../../dev/seed/create-campus';
 import { startHttpServer } from '../../../../dev/stack/http-server';
 import { TEST_LOGINS } from '../../../../dev/test-logins';
