@@ -13,7 +13,8 @@ import { parseInput } from '../../http/parse-input';
 import { sendPage } from '../../http/send-page';
 import { loadEnabledInstitution } from '../../institutions/load-enabled-institution';
 import { linkToken } from './linked-token';
-import { buildCompletionPath, finishSignIn, LINK_PATH } from './sign-in-flow';
+import { finishSignIn } from './sign-in-flow';
+import { buildCompletionPath, LINK_PATH } from './sign-in-paths';
 import { linkFormSchema } from './sign-in-schemas';
 import { loadTransaction } from './transaction-cookie';
 import { deleteTransaction } from './transaction-repository';
@@ -31,13 +32,11 @@ async function loadLinkStep(context: AppContext, request: Request) {
   return { transaction, user, institution };
 }
 
-function parseLinkForm({ transaction }: LinkStep, request: Request) {
-  const form = parseInput(linkFormSchema, request.body);
+function assertCsrfToken({ transaction }: LinkStep, csrfToken: string): void {
   // Comparing digests reveals nothing about the token through timing.
-  if (hashSha256(form.csrfToken) !== hashSha256(transaction.csrfToken)) {
+  if (hashSha256(csrfToken) !== hashSha256(transaction.csrfToken)) {
     throw new ApiError('forbidden', 'csrfToken does not match the transaction');
   }
-  return form;
 }
 
 function sendLinkPage(
@@ -67,7 +66,8 @@ export function createLinkRouter(
 
   router.post(LINK_PATH, ...acceptForm, async (request, response) => {
     const step = await loadLinkStep(context, request);
-    const { token } = parseLinkForm(step, request);
+    const { token, csrfToken } = parseInput(linkFormSchema, request.body);
+    assertCsrfToken(step, csrfToken);
     const signal = AbortSignal.timeout(upstreamTimeoutMs);
     try {
       const result = await linkToken({ ...step, database, signal }, token);
@@ -86,7 +86,7 @@ export function createLinkRouter(
 
   router.post('/auth/cancel', ...acceptForm, async (request, response) => {
     const step = await loadLinkStep(context, request);
-    parseLinkForm(step, request);
+    assertCsrfToken(step, parseInput(linkFormSchema, request.body).csrfToken);
     const { token, appState } = step.transaction;
     await deleteTransaction(database, token);
     const path = buildCompletionPath(appState, { error: 'access_denied' });

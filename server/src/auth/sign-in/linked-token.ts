@@ -6,6 +6,7 @@ import type { User } from '../identity';
 import { fetchPermissions, hasLookupRights } from '../permissions';
 import { findLinkedToken, saveLinkedToken } from '../user-repository';
 
+/** Printable ASCII without spaces. */
 const TOKEN_PATTERN = /^[!-~]{1,512}$/;
 
 interface LinkContext {
@@ -15,8 +16,7 @@ interface LinkContext {
   signal: AbortSignal;
 }
 
-export type LinkResult =
-  { grant: Grant } | { problem: 'rejected' | 'unverifiable' };
+type LinkResult = { grant: Grant } | { problem: 'rejected' | 'unverifiable' };
 
 function fetchTokenPermissions(
   { institution, user, signal }: LinkContext,
@@ -53,21 +53,22 @@ export async function linkToken(
   context: LinkContext,
   token: string,
 ): Promise<LinkResult> {
-  const permissions =
-    TOKEN_PATTERN.test(token) && (await fetchTokenPermissions(context, token));
+  const permissions = TOKEN_PATTERN.test(token)
+    ? await fetchTokenPermissions(context, token)
+    : null;
   if (!permissions) {
     return { problem: 'rejected' };
   }
-  const controlPermissions = await fetchTokenPermissions(
+  const unknownUserPermissions = await fetchTokenPermissions(
     context,
     token,
     `foyer-check-${randomUUID()}`,
   );
-  if (controlPermissions?.length) {
+  if (unknownUserPermissions?.length) {
     return { problem: 'unverifiable' };
   }
   // A 403 for both usernames is how some tenants refuse an invalid token.
-  if (controlPermissions && permissions.length === 0) {
+  if (unknownUserPermissions && permissions.length === 0) {
     return { problem: 'rejected' };
   }
   const { database, user } = context;

@@ -1,32 +1,25 @@
-import { SIGN_IN_CALLBACK_PATH } from '@foyer/core';
 import type { AppContext } from '../../app-context';
 import { createRandomToken } from '../../crypto/tokens';
-import { ApiError } from '../../http/api-error';
 import { loadEnabledInstitution } from '../../institutions/load-enabled-institution';
 import {
   createAuthorizationCode,
   type Grant,
 } from '../authorization-code-repository';
 import { IdentityProviderClient } from '../identity-provider-client';
-import { fetchPermissions } from '../permissions';
 import { upsertUser } from '../user-repository';
+import { createAccessTokenGrant } from './access-token-grant';
 import { findLinkedGrant } from './linked-token';
+import {
+  buildCompletionPath,
+  LINK_PATH,
+  OIDC_CALLBACK_PATH,
+} from './sign-in-paths';
 import type { AuthorizeQuery } from './sign-in-schemas';
 import {
   deleteTransaction,
   saveTransaction,
   type SignInTransaction,
 } from './transaction-repository';
-
-export const OIDC_CALLBACK_PATH = '/auth/oidc/callback';
-export const LINK_PATH = '/auth/link';
-
-export function buildCompletionPath(
-  state: string,
-  result: { code: string } | { error: 'access_denied' | 'server_error' },
-): string {
-  return `${SIGN_IN_CALLBACK_PATH}?${new URLSearchParams({ ...result, state })}`;
-}
 
 export async function startSignIn(
   { database, publicUrl, upstreamTimeoutMs }: AppContext,
@@ -88,16 +81,11 @@ export async function continueSignIn(
     return grant ? finishSignIn(context, transaction, grant) : LINK_PATH;
   }
 
-  const permissions = await fetchPermissions(
+  const grant = await createAccessTokenGrant(
     institution,
-    { ...user, credential: credential.token },
+    user,
+    credential,
     signal,
   );
-  if (!permissions) {
-    throw new ApiError(
-      'upstream_error',
-      "Housing system refused the identity provider's access token",
-    );
-  }
-  return finishSignIn(context, transaction, { user, credential, permissions });
+  return finishSignIn(context, transaction, grant);
 }

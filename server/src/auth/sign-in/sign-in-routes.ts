@@ -8,12 +8,8 @@ import { addLogFields } from '../../http/request-logging';
 import { sendPage } from '../../http/send-page';
 import { hasOauthErrorCode } from '../identity-provider-error';
 import { createLinkRouter } from './link-routes';
-import {
-  buildCompletionPath,
-  continueSignIn,
-  OIDC_CALLBACK_PATH,
-  startSignIn,
-} from './sign-in-flow';
+import { continueSignIn, startSignIn } from './sign-in-flow';
+import { buildCompletionPath, OIDC_CALLBACK_PATH } from './sign-in-paths';
 import { authorizeParamsSchema, authorizeQuerySchema } from './sign-in-schemas';
 import { loadTransaction, setTransactionCookie } from './transaction-cookie';
 
@@ -31,10 +27,10 @@ const sendSignInError: ErrorRequestHandler = (
     return;
   }
   const isDenied = hasOauthErrorCode(error, 'access_denied');
-  const result = {
+  const path = buildCompletionPath(appState, {
     error: isDenied ? 'access_denied' : 'server_error',
-  } as const;
-  response.redirect(303, buildCompletionPath(appState, result));
+  });
+  response.redirect(303, path);
 };
 
 /** The routes that the app's sign-in browser visits. */
