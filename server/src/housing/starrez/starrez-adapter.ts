@@ -10,6 +10,7 @@ import type {
 import type { StarRezConfig } from '../housing-config';
 import { catchForbidden, HousingError } from '../housing-error';
 import { getToday } from '../today';
+import { resolveEntrySettings, type EntrySettings } from './entry-settings';
 import type { Criteria } from './select-body';
 import {
   selectAssignmentsByEntryId,
@@ -26,9 +27,7 @@ import {
   isResidentRow,
   mapNameCandidate,
   mapResident,
-  resolveEntrySettings,
   selectEntries,
-  type EntrySettings,
 } from './starrez-entries';
 import {
   bedTable,

@@ -1,10 +1,6 @@
-import type {
-  HousingResident,
-  HousingUser,
-  NameCandidate,
-} from '../housing-adapter';
-import type { FieldAccess, StarRezConfig } from '../housing-config';
+import type { HousingResident, NameCandidate } from '../housing-adapter';
 import { hasUpstreamStatus } from '../housing-error';
+import type { EntrySettings } from './entry-settings';
 import type { Criteria } from './select-body';
 import type { StarRezClient } from './starrez-client';
 import { entryNameTable, entryTable, type TableRow } from './starrez-tables';
@@ -15,27 +11,6 @@ type EntryRow = TableRow<typeof entryTable>;
 type ResidentRow<Row extends EntryNameRow> = Row & {
   EntryStatusEnum: NameCandidate['status'];
 };
-
-/** The institution's configuration, with its grants resolved for one user. */
-export interface EntrySettings extends StarRezConfig {
-  canReadDateOfBirth: boolean;
-  canReadPhotos: boolean;
-}
-
-function isGranted(access: FieldAccess, { groups }: HousingUser): boolean {
-  return access === 'everyone' || access.some(group => groups.includes(group));
-}
-
-export function resolveEntrySettings(
-  config: StarRezConfig,
-  user: HousingUser,
-): EntrySettings {
-  return {
-    ...config,
-    canReadDateOfBirth: isGranted(config.dateOfBirthAccess, user),
-    canReadPhotos: isGranted(config.photoAccess, user),
-  };
-}
 
 export function isResidentRow<Row extends EntryNameRow>(
   row: Row,
