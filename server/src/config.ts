@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { KEY_BYTE_COUNT } from './crypto/encryption';
 import { describeIssues } from './describe-issues';
-import { secureUrlSchema } from './housing/secure-url';
+import { secureUrlSchema } from './secure-url';
 
 const environmentSchema = z.object({
   DATABASE_URL: z

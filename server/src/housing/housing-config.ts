@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { secureUrlSchema } from './secure-url';
+import { secureUrlSchema } from '../secure-url';
 
 const baseUrlSchema = secureUrlSchema
   .regex(/^[^?#]*$/, 'Must not contain a query string or fragment')

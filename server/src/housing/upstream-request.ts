@@ -8,7 +8,7 @@ const MAX_RESPONSE_BYTES = 8 * 1024 * 1024;
 // cannot delay another. It follows no redirects.
 const dispatcher = new Agent({ maxResponseSize: MAX_RESPONSE_BYTES });
 
-export interface UpstreamRequest {
+interface UpstreamRequest {
   method: 'GET' | 'POST';
   headers: Record<string, string>;
   body?: string;

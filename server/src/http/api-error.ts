@@ -13,12 +13,12 @@ export const STATUS_BY_ERROR_CODE = {
 } as const satisfies Record<ApiErrorCode, number>;
 
 interface ApiErrorDetails {
-  /** For the log only. */
+  /** Logged in place of `message`, and not sent to the client. */
   reason?: string;
   retryAfterSeconds?: number;
 }
 
-/** `message` and `details` are logged: they must hold no input, token or resident data. */
+/** The logged text, `details.reason` or else `message`, must hold no input, token or resident data. */
 export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,

@@ -1,19 +1,16 @@
 import { barcodeFormatSchema } from '@foyer/core';
 import { z } from 'zod';
 import { housingConfigSchema } from '../housing/housing-config';
-import { secureUrlSchema } from '../housing/secure-url';
 import { getToday } from '../housing/today';
+import { secureUrlSchema } from '../secure-url';
 
-/** Returns a predicate that is true for the values on which `parse` does not throw. */
-function isAcceptedBy(parse: (value: string) => unknown) {
-  return (value: string) => {
-    try {
-      parse(value);
-      return true;
-    } catch {
-      return false;
-    }
-  };
+function runsWithoutError(operation: () => unknown): boolean {
+  try {
+    operation();
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 const textSchema = z
@@ -31,7 +28,10 @@ export const institutionIdSchema = z
   );
 
 const studentNumberPatternSchema = textSchema
-  .refine(isAcceptedBy(RegExp), 'Must be a regular expression')
+  .refine(
+    pattern => runsWithoutError(() => new RegExp(pattern)),
+    'Must be a regular expression',
+  )
   .refine(
     pattern => !/(?<!\\)[a-z]/i.test(pattern),
     "Must not contain letters, because it is matched against a barcode's digits",
@@ -56,7 +56,7 @@ export const institutionFileSchema = z.strictObject({
   id: institutionIdSchema,
   name: textSchema.normalize().max(200),
   timeZone: textSchema.refine(
-    isAcceptedBy(getToday),
+    timeZone => runsWithoutError(() => getToday(timeZone)),
     'Must be an IANA time zone, such as "America/Chicago"',
   ),
   studentNumberPattern: studentNumberPatternSchema.default('\\d{6,10}'),

@@ -10,6 +10,13 @@ export type InstitutionSettings = Omit<InstitutionFile, 'identityProvider'> & {
   identityProvider: Omit<IdentityProviderConfig, 'clientSecret'>;
 };
 
+function getCredentialScope({
+  identityProvider: { issuer },
+  housing: { adapter, baseUrl },
+}: InstitutionSettings) {
+  return { identityProvider: { issuer }, housing: { adapter, baseUrl } };
+}
+
 /**
  * A change of issuer, adapter or housing URL deletes the institution's users,
  * so that no stored credential is sent to a system that it was not issued for.
@@ -37,13 +44,6 @@ export async function upsertInstitution(
       getCredentialScope(settings),
     ],
   );
-}
-
-function getCredentialScope({
-  identityProvider: { issuer },
-  housing: { adapter, baseUrl },
-}: InstitutionSettings) {
-  return { identityProvider: { issuer }, housing: { adapter, baseUrl } };
 }
 
 export function listInstitutions(database: Database) {

@@ -1,6 +1,6 @@
 import { MAX_STUDENT_NUMBER_LENGTH } from '@foyer/core';
 import { z } from 'zod';
-import { idSchema } from '../housing/rest/rest-schemas';
+import { idSchema, photoSizeSchema } from '../housing/parameter-schemas';
 
 export const idParamsSchema = z.object({ id: idSchema });
 
@@ -12,5 +12,5 @@ export const numberQuerySchema = z.object({
 });
 
 export const photoQuerySchema = z.object({
-  size: z.enum(['thumbnail', 'full']).default('full'),
+  size: photoSizeSchema.default('full'),
 });

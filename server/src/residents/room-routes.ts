@@ -1,35 +1,12 @@
-import {
-  getActiveAssignments,
-  getDisplayName,
-  isRoomOccupant,
-  sortByName,
-  type CalendarDate,
-} from '@foyer/core';
+import { sortByName } from '@foyer/core';
 import { Router, type RequestHandler } from 'express';
 import type { AppContext } from '../app-context';
 import { getSessionContext } from '../auth/sessions/session-middleware';
-import type { HousingResident } from '../housing/housing-adapter';
 import { getToday } from '../housing/today';
 import { parseInput } from '../http/parse-input';
 import { addPhotoUrls } from './add-photo-urls';
 import { idParamsSchema } from './request-schemas';
-
-/** Sorted by bed, then by name. */
-function selectOccupants(
-  residents: HousingResident[],
-  roomId: string,
-  today: CalendarDate,
-): HousingResident[] {
-  const entries = residents
-    .filter(resident => isRoomOccupant(resident, roomId, today))
-    .map(resident => {
-      const bed = getActiveAssignments(resident, today).find(
-        assignment => assignment.roomId === roomId,
-      )?.bed;
-      return { resident, name: [bed, getDisplayName(resident)].join(' ') };
-    });
-  return sortByName(entries).map(({ resident }) => resident);
-}
+import { selectOccupants } from './select-occupants';
 
 export function createRoomRouter(
   { publicUrl }: AppContext,

@@ -12,12 +12,12 @@ import {
   hasUpstreamStatus,
   HousingError,
 } from '../housing-error';
+import { idSchema } from '../parameter-schemas';
 import { getToday } from '../today';
 import { RestClient } from './rest-client';
 import { mapNameCandidate, mapResident } from './rest-mapping';
 import {
   buildingPageSchema,
-  idSchema,
   nameCandidatePageSchema,
   permissionsResponseSchema,
   residentPageSchema,

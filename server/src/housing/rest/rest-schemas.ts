@@ -5,9 +5,7 @@ import {
 } from '@foyer/core';
 import { z } from 'zod';
 import { MAX_PAGE_SIZE, type NameFilter } from '../housing-adapter';
-
-/** An ID is safe as a path segment: it has no slash and no leading dot. */
-export const idSchema = z.string().regex(/^[\w-][\w.:@~-]{0,127}$/);
+import { idSchema, photoSizeSchema } from '../parameter-schemas';
 
 export const pageQuerySchema = z.object({
   offset: z.coerce.number().int().min(0).default(0),
@@ -26,9 +24,7 @@ export const numberQuerySchema = pageQuerySchema.extend({
     .describe('Matches a student number or a card number exactly.'),
 });
 
-export const photoQuerySchema = z.object({
-  size: z.enum(['thumbnail', 'full']),
-});
+export const photoQuerySchema = z.object({ size: photoSizeSchema });
 
 export const batchRequestSchema = z.object({
   entryIds: z.array(idSchema).min(1),

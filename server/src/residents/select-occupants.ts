@@ -1,0 +1,27 @@
+import {
+  getActiveAssignments,
+  getDisplayName,
+  isRoomOccupant,
+  sortByName,
+  type CalendarDate,
+} from '@foyer/core';
+import type { HousingResident } from '../housing/housing-adapter';
+
+/** Returns the `residents` who occupy `roomId` on `today`, sorted by bed, then by name. */
+export function selectOccupants(
+  residents: HousingResident[],
+  roomId: string,
+  today: CalendarDate,
+): HousingResident[] {
+  function createSortKey(resident: HousingResident): string {
+    const bed = getActiveAssignments(resident, today).find(
+      assignment => assignment.roomId === roomId,
+    )?.bed;
+    return [bed, getDisplayName(resident)].join(' ');
+  }
+
+  const entries = residents
+    .filter(resident => isRoomOccupant(resident, roomId, today))
+    .map(resident => ({ resident, name: createSortKey(resident) }));
+  return sortByName(entries).map(({ resident }) => resident);
+}
