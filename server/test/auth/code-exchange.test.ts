@@ -12,10 +12,15 @@ async function prepareExchange(username = 'director', institutionId = 'alder') {
 }
 
 for (const { adapter, institutionId } of INSTITUTIONS_BY_ADAPTER) {
-  test(`${adapter}: returns the user's name and housing permissions`, async () => {
+  test(`${adapter}: returns the user's name`, async () => {
     const { session } = await stack.signIn('assistant', institutionId);
 
     assert.equal(session.userDisplayName, 'Jordan Okafor');
+  });
+
+  test(`${adapter}: returns the user's housing permissions`, async () => {
+    const { session } = await stack.signIn('assistant', institutionId);
+
     assert.deepEqual(session.permissions, [
       'residents:read',
       'rooms:read',

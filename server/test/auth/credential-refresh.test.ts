@@ -3,10 +3,11 @@ import { once } from 'node:events';
 import { test } from 'node:test';
 import { startHttpServer } from '../../../dev/stack/http-server';
 import { PATHS } from '../support/resident-paths';
+import { createResponder, getDistinctStatuses } from '../support/responses';
 import { startTestStack } from '../support/test-stack';
 
 /** Twice the size of the connection pool. */
-const RACING_REQUEST_COUNT = 20;
+const CONCURRENT_REQUEST_COUNT = 20;
 
 const stack = await startTestStack();
 const { identityProvider } = stack.institutions.alder;
@@ -21,8 +22,8 @@ async function signInWithRefreshDue() {
   return director;
 }
 
-function sendRacingRequests(client) {
-  return Array.from({ length: RACING_REQUEST_COUNT }, () =>
+function sendConcurrentRequests(client) {
+  return Array.from({ length: CONCURRENT_REQUEST_COUNT }, () =>
     client.get(PATHS.numberLookup),
   );
 }
@@ -44,18 +45,15 @@ async function replaceProvider(context, listener) {
   return server;
 }
 
-const respondUnavailable = (_request, response) =>
-  response.writeHead(503).end();
-
 test('refreshes once when requests race on two instances', async context => {
   const director = await signInWithRefreshDue();
   const clients = [director, director.connectTo(await stack.startInstance())];
   const recordGrant = context.mock.fn();
   identityProvider.on('grant.success', recordGrant);
 
-  const responses = await Promise.all(clients.flatMap(sendRacingRequests));
+  const responses = await Promise.all(clients.flatMap(sendConcurrentRequests));
 
-  assert.deepEqual([...new Set(responses.map(({ status }) => status))], [200]);
+  assert.deepEqual(getDistinctStatuses(responses), [200]);
   assert.equal(recordGrant.mock.callCount(), 1);
 });
 
@@ -82,7 +80,7 @@ test('gives 401 when the provider has revoked the refresh token', async () => {
 
 test('gives 502 while the provider is down', async context => {
   const director = await signInWithRefreshDue();
-  await replaceProvider(context, respondUnavailable);
+  await replaceProvider(context, createResponder(503));
 
   const { status } = await director.get(PATHS.numberLookup);
 
@@ -91,7 +89,7 @@ test('gives 502 while the provider is down', async context => {
 
 test('keeps the session through an outage of the provider', async context => {
   const director = await signInWithRefreshDue();
-  await replaceProvider(context, respondUnavailable);
+  await replaceProvider(context, createResponder(503));
   await director.get(PATHS.numberLookup);
   await setIssuer(identityProvider.issuer);
 
@@ -100,23 +98,23 @@ test('keeps the session through an outage of the provider', async context => {
   assert.equal(status, 200);
 });
 
-test('gives 504 to every racing request when the provider hangs', async context => {
+test('gives 504 to every concurrent request when the provider hangs', async context => {
   const director = await signInWithRefreshDue();
   const instanceUrl = await stack.startInstance({ upstreamTimeoutMs: 300 });
   await replaceProvider(context, () => {});
 
   const responses = await Promise.all(
-    sendRacingRequests(director.connectTo(instanceUrl)),
+    sendConcurrentRequests(director.connectTo(instanceUrl)),
   );
 
-  assert.deepEqual([...new Set(responses.map(({ status }) => status))], [504]);
+  assert.deepEqual(getDistinctStatuses(responses), [504]);
 });
 
 test('serves another institution while a provider hangs', async context => {
   const alder = await signInWithRefreshDue();
   const northgate = await stack.signIn('director', 'northgate');
   const provider = await replaceProvider(context, () => {});
-  const stalledRequests = sendRacingRequests(alder);
+  const stalledRequests = sendConcurrentRequests(alder);
   await once(provider, 'request');
 
   const { status } = await Promise.race([

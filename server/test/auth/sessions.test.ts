@@ -13,9 +13,7 @@ const { alder, northgate } = stack.institutions;
 
 for (const [routeName, path] of Object.entries(PATHS)) {
   test(`${routeName} gives 401 without a token`, async () => {
-    const { status, body } = await new BackendClient(stack.backendUrl).get(
-      path,
-    );
+    const { status, body } = await stack.anonymousClient.get(path);
 
     assert.equal(status, 401);
     assert.equal(body.error.code, 'unauthorized');

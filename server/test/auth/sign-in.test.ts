@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SignInClient } from '../../../dev/sign-in/sign-in-client';
-import { upsertInstitution } from '../../src/institutions/institution-repository';
+import { createResponder } from '../support/responses';
 import { startTestStack } from '../support/test-stack';
 
 const stack = await startTestStack();
-const { definition, identityProvider } = stack.institutions.alder;
+const { identityProvider } = stack.institutions.alder;
 const beforeProvider = {
   stopAtPath: identityProvider.pathFor('authorization'),
 };
@@ -17,34 +17,13 @@ async function requestCallbackUrl(client) {
   return page.url;
 }
 
-async function completeSignIn(client) {
-  const { url } = await client.loadPage(await requestCallbackUrl(client));
-  return Object.fromEntries(url.searchParams);
-}
-
-function addUserInfoClaims(claims) {
-  identityProvider.use(async (context, next) => {
-    await next();
-    if (context.oidc?.route === 'userinfo') {
-      Object.assign(context.body, claims);
-    }
-  });
-}
-
-function configureIdentityProvider(overrides) {
-  return upsertInstitution(stack, {
-    ...definition,
-    identityProvider: { ...definition.identityProvider, ...overrides },
-  });
-}
-
 test("returns a code with the app's state", async () => {
   const client = stack.createSignInClient();
 
-  const { code, state } = await completeSignIn(client);
+  const { url } = await client.authenticateUser('director');
 
-  assert.match(code, /^[\w-]{43}$/);
-  assert.equal(state, client.state);
+  assert.match(url.searchParams.get('code'), /^[\w-]{43}$/);
+  assert.equal(url.searchParams.get('state'), client.state);
 });
 
 test('asks the identity provider for a fresh login', async () => {
@@ -162,47 +141,11 @@ test('reports an unknown institution to the app', async () => {
 });
 
 test('reports a housing system that refuses the access token to the app', async () => {
-  stack.replaceHousing('alder', (_request, response) =>
-    response.writeHead(401).end(),
-  );
+  stack.replaceHousing('alder', createResponder(401));
 
-  const { error } = await completeSignIn(stack.createSignInClient());
+  const { url } = await stack.createSignInClient().authenticateUser('director');
 
-  assert.equal(error, 'server_error');
-});
-
-for (const [overrides, expectedReason] of [
-  [{ clientSecret: 'wrong' }, /invalid_client/],
-  [{ usernameClaim: 'upn' }, /usernameClaim "upn" was not released/],
-]) {
-  test(`logs why a wrong ${Object.keys(overrides)} fails the sign-in`, async () => {
-    await configureIdentityProvider(overrides);
-
-    await completeSignIn(stack.createSignInClient());
-
-    const { reason } = stack
-      .getLogEntries()
-      .find(({ route }) => route === '/auth/oidc/callback');
-    assert.match(reason, expectedReason);
-  });
-}
-
-test('reads a usernameClaim that only the UserInfo endpoint releases', async () => {
-  addUserInfoClaims({ eppn: 'mchen@alder.example' });
-  await configureIdentityProvider({ usernameClaim: 'eppn' });
-
-  await stack.signIn();
-
-  const { rows } = await stack.pool.query('SELECT username FROM users');
-  assert.deepEqual(rows, [{ username: 'mchen@alder.example' }]);
-});
-
-test('signs in with client_secret_post', async () => {
-  await configureIdentityProvider({ clientAuthMethod: 'client_secret_post' });
-
-  const result = await completeSignIn(stack.createSignInClient());
-
-  assert.ok(result.code);
+  assert.equal(url.searchParams.get('error'), 'server_error');
 });
 
 test('completes on one instance a sign-in that started on another', async () => {

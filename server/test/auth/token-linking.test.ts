@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createStarRezSimulator } from '../../../dev/housing/starrez-simulator';
 import { STARREZ_TOKENS } from '../../../dev/housing/starrez/tokens';
+import { createResponder } from '../support/responses';
 import { startTestStack } from '../support/test-stack';
 
 const stack = await startTestStack();
@@ -16,20 +16,6 @@ async function signInAtProvider(username = 'director') {
 async function submitLinkForm(fields, username = 'director') {
   const { client, page } = await signInAtProvider(username);
   return client.submitForm(page, fields);
-}
-
-function configureStarRez(behavior) {
-  const { campus } = stack;
-  stack.replaceHousing(
-    'lakemont',
-    createStarRezSimulator({ campus, ...behavior }),
-  );
-}
-
-function failStarRez(status) {
-  stack.replaceHousing('lakemont', (_request, response) =>
-    response.writeHead(status).end(),
-  );
 }
 
 async function countLinkedTokens() {
@@ -73,7 +59,7 @@ test('accepts a token pasted with whitespace', async () => {
 for (const status of [401, 403]) {
   test(`asks again when the stored token gets a ${status}`, async () => {
     await submitLinkForm(validForm);
-    failStarRez(status);
+    stack.replaceHousing('lakemont', createResponder(status));
 
     const { page } = await signInAtProvider();
 
@@ -83,7 +69,7 @@ for (const status of [401, 403]) {
 
 test('does not ask for a new token while StarRez is down', async () => {
   await submitLinkForm(validForm);
-  failStarRez(503);
+  stack.replaceHousing('lakemont', createResponder(503));
 
   const { page } = await signInAtProvider();
 
@@ -93,7 +79,7 @@ test('does not ask for a new token while StarRez is down', async () => {
 
 for (const invalidToken of ['unauthorized', 'forbidden', 'redirect']) {
   test(`shows the form again when StarRez answers a wrong token with "${invalidToken}"`, async () => {
-    configureStarRez({ invalidToken });
+    stack.configureStarRez({ invalidToken });
 
     const page = await submitLinkForm({ token: 'mistyped' });
 
@@ -110,7 +96,7 @@ test("refuses another user's token", async () => {
 });
 
 test('refuses a token that also validates under a nonexistent username', async () => {
-  configureStarRez({ mismatchedUsername: 'accepted' });
+  stack.configureStarRez({ mismatchedUsername: 'accepted' });
 
   const page = await submitLinkForm(validForm);
 
@@ -125,7 +111,7 @@ test('does not store the token of an account without lookup rights', async () =>
 });
 
 test('keeps the typed token in the form while StarRez is down', async () => {
-  failStarRez(503);
+  stack.replaceHousing('lakemont', createResponder(503));
 
   const page = await submitLinkForm(validForm);
 

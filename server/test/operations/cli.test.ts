@@ -8,6 +8,7 @@ import {
 } from '../../src/institutions/institution-repository';
 import { runEntryPoint } from '../support/entry-points';
 import { PATHS } from '../support/resident-paths';
+import { createResponder } from '../support/responses';
 import { writeTemporaryFile } from '../support/temporary-file';
 import { INSTITUTIONS_BY_ADAPTER, startTestStack } from '../support/test-stack';
 
@@ -113,9 +114,7 @@ for (const [description, status, body, expectedOutput] of [
   ],
 ]) {
   test(`check reports ${description}`, async () => {
-    stack.replaceHousing('alder', (_request, response) =>
-      response.writeHead(status).end(body),
-    );
+    stack.replaceHousing('alder', createResponder(status, {}, body));
 
     await assert.rejects(runCli('check', 'alder'), { stdout: expectedOutput });
   });
@@ -130,7 +129,7 @@ test("revoke deletes a user's session and linked token", async () => {
   assert.equal(await findLinkedToken(stack, director.session.userId), null);
 });
 
-test('revoke keeps other users and institutions signed in', async () => {
+test('revoke by subject signs out only that user at that institution', async () => {
   const clients = [
     await stack.signIn('director', 'alder'),
     await stack.signIn('assistant', 'alder'),

@@ -1,16 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PATHS } from '../support/resident-paths';
+import { createResponder, getDistinctStatuses } from '../support/responses';
 import { INSTITUTIONS_BY_ADAPTER, startTestStack } from '../support/test-stack';
 
 /** Three times the size of the connection pool. */
 const STALLED_REQUEST_COUNT = 30;
 
 const stack = await startTestStack();
-
-function createResponder(status, headers = {}, body = '') {
-  return (_request, response) => response.writeHead(status, headers).end(body);
-}
 
 const htmlHeaders = { 'Content-Type': 'text/html' };
 const imageHeaders = { 'Content-Type': 'image/jpeg' };
@@ -38,7 +35,7 @@ async function fetchDistinctStatuses(client) {
   const responses = await Promise.all(
     Object.values(PATHS).map(path => client.get(path)),
   );
-  return [...new Set(responses.map(({ status }) => status))];
+  return getDistinctStatuses(responses);
 }
 
 /** Resolves to the unanswered responses once `STALLED_REQUEST_COUNT` requests have arrived. */
@@ -46,7 +43,8 @@ function stallHousing(institutionId) {
   const responses = [];
   return new Promise(resolve => {
     stack.replaceHousing(institutionId, (_request, response) => {
-      if (responses.push(response) === STALLED_REQUEST_COUNT) {
+      responses.push(response);
+      if (responses.length === STALLED_REQUEST_COUNT) {
         resolve(responses);
       }
     });

@@ -4,19 +4,18 @@ import {
   setInstitutionEnabled,
   upsertInstitution,
 } from '../../src/institutions/institution-repository';
-import { BackendClient } from '../support/backend-client';
 import { startTestStack } from '../support/test-stack';
 
 const stack = await startTestStack();
-const anonymous = new BackendClient(stack.backendUrl);
+const { anonymousClient } = stack;
 
 async function fetchInstitutionIds() {
-  const { body } = await anonymous.get('/institutions');
+  const { body } = await anonymousClient.get('/institutions');
   return body.map(({ id }) => id);
 }
 
 test('returns only the public fields of an institution', async () => {
-  const { body } = await anonymous.get('/institutions');
+  const { body } = await anonymousClient.get('/institutions');
 
   assert.deepEqual(body[0], {
     id: 'alder',

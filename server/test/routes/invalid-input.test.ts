@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { apiErrorSchema } from '@foyer/core';
-import { BackendClient } from '../support/backend-client';
 import { INSTITUTIONS_BY_ADAPTER, startTestStack } from '../support/test-stack';
 
 const INVALID_REQUESTS = [
@@ -28,7 +27,7 @@ const INVALID_REQUESTS = [
 ];
 
 const stack = await startTestStack();
-const anonymous = new BackendClient(stack.backendUrl);
+const { anonymousClient } = stack;
 
 for (const { adapter, institutionId } of INSTITUTIONS_BY_ADAPTER) {
   for (const [description, path, expectedStatus] of INVALID_REQUESTS) {
@@ -55,7 +54,10 @@ for (const [description, requestBody, expectedMessage] of [
   ['a missing field', '{"institutionId":"alder","code":"a"}', /codeVerifier/],
 ]) {
   test(`refuses a session request with ${description}`, async () => {
-    const { status, body } = await anonymous.post('/auth/session', requestBody);
+    const { status, body } = await anonymousClient.post(
+      '/auth/session',
+      requestBody,
+    );
 
     assert.equal(status, 400);
     assert.match(apiErrorSchema.parse(body).error.message, expectedMessage);
@@ -63,7 +65,7 @@ for (const [description, requestBody, expectedMessage] of [
 }
 
 test('shows an error page for a sign-in without codeChallenge', async () => {
-  const { status, body } = await anonymous.get(
+  const { status, body } = await anonymousClient.get(
     `/auth/authorize/alder?state=${'s'.repeat(16)}`,
   );
 
@@ -72,7 +74,7 @@ test('shows an error page for a sign-in without codeChallenge', async () => {
 });
 
 test('answers an unknown route with a JSON error', async () => {
-  const { body } = await anonymous.get('/students/0012345');
+  const { body } = await anonymousClient.get('/students/0012345');
 
   assert.equal(apiErrorSchema.parse(body).error.code, 'not_found');
 });

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { BackendClient } from '../support/backend-client';
 import { PATHS } from '../support/resident-paths';
 import { startTestStack } from '../support/test-stack';
 
@@ -53,9 +52,7 @@ test('logs the stack of an unexpected error without its message', () => {
 });
 
 test('keeps the code in the callback URL out of Referer headers', async () => {
-  const { headers } = await new BackendClient(stack.backendUrl).get(
-    '/auth/complete?code=a',
-  );
+  const { headers } = await stack.anonymousClient.get('/auth/complete?code=a');
 
   assert.equal(headers.get('referrer-policy'), 'no-referrer');
 });

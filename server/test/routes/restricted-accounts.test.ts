@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createStarRezSimulator } from '../../../dev/housing/starrez-simulator';
 import { FIXTURE_RESIDENTS } from '../../../dev/seed/fixture-residents';
 import { PATHS } from '../support/resident-paths';
 import { INSTITUTIONS_BY_ADAPTER, startTestStack } from '../support/test-stack';
 
+const RESIDENT_PATHS = [
+  PATHS.numberLookup,
+  PATHS.nameSearch,
+  PATHS.resident,
+  PATHS.occupants,
+];
 const RESTRICTED_FIELDS = ['dateOfBirth', 'photoUrl'];
 const VISIBLE_FIELDS_BY_USERNAME = {
   director: RESTRICTED_FIELDS,
@@ -15,15 +20,11 @@ const VISIBLE_FIELDS_BY_USERNAME = {
 const stack = await startTestStack();
 const { deniedToDesk } = FIXTURE_RESIDENTS;
 
-/** Returns the restricted fields in the response of each route that has residents. */
+/** Returns the restricted fields in the response for each of `RESIDENT_PATHS`. */
 async function fetchRestrictedFields(client) {
-  const paths = [
-    PATHS.numberLookup,
-    PATHS.nameSearch,
-    PATHS.resident,
-    PATHS.occupants,
-  ];
-  const responses = await Promise.all(paths.map(path => client.get(path)));
+  const responses = await Promise.all(
+    RESIDENT_PATHS.map(path => client.get(path)),
+  );
   return responses.map(({ body }) => {
     const json = JSON.stringify(body);
     assert.match(json, /"lastName":"Ortiz"/);
@@ -38,7 +39,10 @@ for (const { adapter, institutionId } of INSTITUTIONS_BY_ADAPTER) {
 
       const fieldsByRoute = await fetchRestrictedFields(client);
 
-      assert.deepEqual(fieldsByRoute, Array(4).fill(fields));
+      assert.deepEqual(
+        fieldsByRoute,
+        RESIDENT_PATHS.map(() => fields),
+      );
     });
   }
 
@@ -69,18 +73,14 @@ for (const { adapter, institutionId } of INSTITUTIONS_BY_ADAPTER) {
 
       const { status, body } = await desk.get(path);
 
-      assert.ok([200, 403].includes(status));
+      assert.equal(status, 200);
       assert.doesNotMatch(JSON.stringify(body), /Haddad/i);
     });
   }
 }
 
 test('starrez: withholds fields that the tenant returns regardless of rights', async () => {
-  const { campus } = stack;
-  stack.replaceHousing(
-    'lakemont',
-    createStarRezSimulator({ campus, unreadableField: 'returned' }),
-  );
+  stack.configureStarRez({ unreadableField: 'returned' });
   const desk = await stack.signIn('desk', 'lakemont');
 
   const fieldsByRoute = await fetchRestrictedFields(desk);

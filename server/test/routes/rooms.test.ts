@@ -4,6 +4,7 @@ import { BUILDINGS, FIXTURE_ROOMS } from '../../../dev/seed/fixture-rooms';
 import { getToday } from '../../src/housing/today';
 import { upsertInstitution } from '../../src/institutions/institution-repository';
 import { PATHS } from '../support/resident-paths';
+import { createResponder } from '../support/responses';
 import { INSTITUTIONS_BY_ADAPTER, startTestStack } from '../support/test-stack';
 
 const stack = await startTestStack();
@@ -40,7 +41,7 @@ for (const { adapter, institutionId } of INSTITUTIONS_BY_ADAPTER) {
 
     const lastNames = await fetchFieldValues(path, 'lastName');
 
-    assert.ok(!lastNames.includes('Nwachukwu'));
+    assert.deepEqual(lastNames, []);
   });
 }
 
@@ -63,9 +64,8 @@ for (const [timeZone, expectedCount] of [
       startDate: getToday('Pacific/Kiritimati'),
     };
     const items = [{ entryId: '1', assignments: [assignment] }];
-    stack.replaceHousing('alder', (_request, response) =>
-      response.end(JSON.stringify({ items, hasMore: false })),
-    );
+    const page = JSON.stringify({ items, hasMore: false });
+    stack.replaceHousing('alder', createResponder(200, {}, page));
 
     const { body } = await director.get('/rooms/1/occupants');
 

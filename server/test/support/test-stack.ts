@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import type { RequestListener } from 'node:http';
 import { after, afterEach } from 'node:test';
+import { createStarRezSimulator } from '../../../dev/housing/starrez-simulator';
+import type { StarRezBehavior } from '../../../dev/housing/starrez/behavior';
 import type { InstitutionId } from '../../../dev/institutions';
 import { createCampus } from '../../../dev/seed/create-campus';
 import { signIn, SignInClient } from '../../../dev/sign-in/sign-in-client';
@@ -67,7 +69,7 @@ export async function startTestStack() {
 
   return {
     ...stack,
-    campus,
+    anonymousClient: new BackendClient(backendUrl),
 
     createSignInClient: (institutionId = 'alder') =>
       new SignInClient({ backendUrl, institutionId }),
@@ -97,6 +99,14 @@ export async function startTestStack() {
     /** Replaces an institution's housing system until the test ends. */
     replaceHousing(institutionId: InstitutionId, listener: RequestListener) {
       housingOverrides.set(institutionId, listener);
+    },
+
+    /** Changes the behavior of Lakemont's StarRez until the test ends. */
+    configureStarRez(behavior: Partial<StarRezBehavior>) {
+      housingOverrides.set(
+        'lakemont',
+        createStarRezSimulator({ campus, ...behavior }),
+      );
     },
 
     /** Returns a live list with the institution ID of each later housing request. */
