@@ -77,7 +77,7 @@ test('lets the user choose between residents who share a number', async ({
   ).toBeVisible();
 });
 
-test('says so when the housing system denies a resident', async ({ page }) => {
+test('reports a resident whom the housing system denies', async ({ page }) => {
   await signIn(page, { username: 'desk' });
 
   await showCard(page, 'deniedToDesk');

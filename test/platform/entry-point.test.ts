@@ -6,6 +6,7 @@ import {
   createMemoryStorage,
 } from '../support/fake-dependencies';
 import { alder, NOW, williamOrtiz } from '../support/fixtures';
+import { createScanRecord } from '../support/scan-records';
 
 jest.mock('expo', () => ({ registerRootComponent: jest.fn() }));
 jest.mock('../../App', () => ({ App: () => null }));
@@ -16,15 +17,7 @@ jest.mock('../../src/platform/native-dependencies', () => ({
   createNativeDependencies: jest.fn(),
 }));
 
-const scan = {
-  id: 'scan-1',
-  institutionId: alder.id,
-  kind: 'ScanLookup',
-  rawValue: 'A0012345',
-  studentNumber: williamOrtiz.studentNumber,
-  scannedAt: NOW,
-  flagged: false,
-};
+const scan = createScanRecord(williamOrtiz.studentNumber);
 
 let dependencies;
 let repository;

@@ -136,7 +136,7 @@ describe('while a response is in flight', () => {
     expect(app.requestedNumbers).toHaveLength(1);
   });
 
-  test('a new flag outlasts the response', async () => {
+  test('a new flag is kept when the response arrives', async () => {
     await app.dispatch(toggleScanFlag(app.records[0]));
     await advanceTime(LATENCY_MS);
 

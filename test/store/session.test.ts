@@ -77,12 +77,13 @@ describe('after a 401', () => {
     ]);
   });
 
-  test('the same user keeps every scan', async () => {
-    const lostCount = app.store.dispatch(countScansLostTo(app.createSession()));
+  test('a sign-in by the same user counts no scan as lost', () => {
+    expect(app.store.dispatch(countScansLostTo(app.createSession()))).toBe(0);
+  });
 
+  test('the same user keeps every scan', async () => {
     await app.signIn();
 
-    expect(lostCount).toBe(0);
     expect(app.storedRecords).toMatchObject([
       { state: 'Resolved' },
       { state: 'Resolved' },
