@@ -5,7 +5,7 @@ import type { RootState } from '../redux/root-reducer';
 import { selectIsForeground } from '../redux/slices/device-slice';
 import { useStoreDispatch } from '../redux/store-hooks';
 import {
-  announceLateResult,
+  showLateResultToast,
   type LookupResult,
 } from '../redux/thunks/lookup-job';
 import { enqueueLookup, runLookupNow } from '../redux/thunks/lookups';
@@ -51,7 +51,7 @@ export function useLatestLookup() {
       clearLatestLookup();
     }
     if (result) {
-      dispatch(announceLateResult(result));
+      dispatch(showLateResultToast(result));
     }
     return null;
   }

@@ -1,9 +1,10 @@
 import type { Resident } from '@foyer/core';
 import { Keyboard } from 'react-native';
-import { useRootNavigation, type ScanContext } from '../navigation/routes';
+import type { ScanContext } from '../navigation/routes';
 import { cacheResident } from '../redux/backend-queries';
 import { useStoreDispatch } from '../redux/store-hooks';
 import type { ResolvedScanRecord } from '../services/storage/stored-schemas';
+import { useRootNavigation } from './use-root-navigation';
 
 export function useResidentNavigation() {
   const navigation = useRootNavigation();

@@ -2,11 +2,12 @@ import {
   getActiveAssignments,
   getDisplayName,
   getUpcomingAssignments,
+  type CalendarDate,
   type Resident,
   type RoomAssignment,
 } from '@foyer/core';
 import type { TFunction } from 'i18next';
-import { formatCalendarDate, getToday } from '../services/format/dates';
+import { formatCalendarDate } from '../services/format/dates';
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -58,8 +59,8 @@ export function formatDateRange(
 export function formatCurrentLocation(
   t: TFunction,
   resident: Resident,
+  today: CalendarDate,
 ): string | undefined {
-  const today = getToday();
   const [activeAssignment] = getActiveAssignments(resident, today);
   if (activeAssignment) {
     return formatLocation(activeAssignment);

@@ -1,11 +1,5 @@
-import {
-  useNavigation,
-  type NavigatorScreenParams,
-} from '@react-navigation/native';
-import type {
-  NativeStackNavigationProp,
-  NativeStackScreenProps,
-} from '@react-navigation/native-stack';
+import { type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 // Parameters identify residents by ID only; their details stay in the query cache.
 
@@ -43,8 +37,3 @@ export type RootScreenProps<Name extends keyof RootRoutes> =
   NativeStackScreenProps<RootRoutes, Name>;
 export type RoomsScreenProps<Name extends keyof RoomsRoutes> =
   NativeStackScreenProps<RoomsRoutes, Name>;
-
-/** An action that a nested navigator cannot handle reaches the root stack. */
-export function useRootNavigation() {
-  return useNavigation<NativeStackNavigationProp<RootRoutes>>();
-}

@@ -5,7 +5,7 @@ import {
   createFakeDependencies,
   createMemoryStorage,
 } from '../support/fake-dependencies';
-import { alder, NOW, williamOrtiz } from '../support/fixtures';
+import { NOW, williamOrtiz } from '../support/fixtures';
 import { createScanRecord } from '../support/scan-records';
 
 jest.mock('expo', () => ({ registerRootComponent: jest.fn() }));
@@ -43,11 +43,7 @@ beforeEach(() => {
   const storage = createMemoryStorage();
   dependencies = createFakeDependencies({ storage });
   repository = createStateRepository(storage);
-  repository.saveSession({
-    ...dependencies.residentApi.issueSession(),
-    institution: alder,
-    isExpired: false,
-  });
+  repository.saveSession(dependencies.residentApi.issueStoredSession());
   repository.saveScanRecord(createPendingRecord(scan, NOW));
 });
 

@@ -67,22 +67,37 @@ describe.each([
     returnToScan: () => changeAppState('active'),
   },
 ])('leaving Scan for $destination', ({ leaveScan, returnToScan }) => {
-  test('stops the camera and lets the screen sleep', async () => {
-    const { display } = await renderSignedInApp();
+  test('stops the camera', async () => {
+    await renderSignedInApp();
 
     await leaveScan();
 
     expect(getScanner()).toHaveProp('isActive', false);
-    expect(display.setKeepAwake).toHaveBeenLastCalledWith(false);
   });
 
-  test('restarts the camera and keeps the screen awake on return', async () => {
+  test('lets the screen sleep', async () => {
     const { display } = await renderSignedInApp();
 
     await leaveScan();
+
+    expect(display.setKeepAwake).toHaveBeenLastCalledWith(false);
+  });
+
+  test('restarts the camera on return', async () => {
+    await renderSignedInApp();
+    await leaveScan();
+
     await returnToScan();
 
     expect(getScanner()).toHaveProp('isActive', true);
+  });
+
+  test('keeps the screen awake on return', async () => {
+    const { display } = await renderSignedInApp();
+    await leaveScan();
+
+    await returnToScan();
+
     expect(display.setKeepAwake).toHaveBeenLastCalledWith(true);
   });
 

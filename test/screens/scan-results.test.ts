@@ -46,6 +46,7 @@ describe('requests', () => {
 
     await scanCard('A0012345');
 
+    expect(getHeading('Bill Ortiz')).toBeVisible();
     expect(residentApi.findResidentsByNumber).toHaveBeenCalledTimes(1);
     expect(residentApi.getResident).not.toHaveBeenCalled();
   });

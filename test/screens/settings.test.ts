@@ -70,16 +70,25 @@ describe('theme', () => {
     );
   });
 
-  test('applies to the status bar, the keyboard and the navigation bar', async () => {
-    const { display } = await renderSettings();
+  test('applies to the status bar', async () => {
+    await renderSettings();
 
     await selectOption('Dark');
 
     expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
       'light-content',
     );
-    expect(display.overrideColorScheme).toHaveBeenLastCalledWith('dark');
-    expect(display.setNavigationBarScheme).toHaveBeenLastCalledWith('dark');
+  });
+
+  test.each([
+    ['keyboard', 'overrideColorScheme'],
+    ['navigation bar', 'setNavigationBarScheme'],
+  ])('applies to the %s', async (_target, methodName) => {
+    const { display } = await renderSettings();
+
+    await selectOption('Dark');
+
+    expect(display[methodName]).toHaveBeenLastCalledWith('dark');
   });
 
   test('is restored after a restart', async () => {

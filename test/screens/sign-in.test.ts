@@ -42,7 +42,7 @@ describe('institution picker', () => {
     expect(getTexts(/University|College/)).toEqual(['San José College']);
   });
 
-  test('says so when no institution matches the filter', async () => {
+  test('shows the empty state when no institution matches the filter', async () => {
     await renderApp();
 
     await enterText('Filter institutions', 'Cedar');

@@ -1,27 +1,14 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { FIXTURE_RESIDENTS } from '../../dev/seed/fixture-residents';
+import {
+  createResolvedRecord,
+  createScanRecord,
+} from '../support/scan-records';
 
 const { williamOrtiz, andreWallace, longName } = FIXTURE_RESIDENTS;
 
-function createResolvedScan({
-  entryId,
-  studentNumber,
-  firstName,
-  preferredName,
-  lastName,
-}) {
-  const residentName = `${preferredName ?? firstName} ${lastName}`;
-  return {
-    state: 'Resolved',
-    matchCount: 1,
-    entryId,
-    studentNumber,
-    residentName,
-  };
-}
-
 const SCANS = [
-  { ageMinutes: 8, ...createResolvedScan(williamOrtiz), flagged: true },
+  { ageMinutes: 8, ...createResolvedRecord(williamOrtiz), flagged: true },
   { ageMinutes: 25, state: 'NotFound', studentNumber: '0099120' },
   {
     ageMinutes: 40,
@@ -31,11 +18,11 @@ const SCANS = [
   },
   {
     ageMinutes: 1445,
-    ...createResolvedScan(andreWallace),
+    ...createResolvedRecord(andreWallace),
     kind: 'NumberSearch',
     flagged: true,
   },
-  { ageMinutes: 1460, ...createResolvedScan(longName), flagged: true },
+  { ageMinutes: 1460, ...createResolvedRecord(longName), flagged: true },
   {
     ageMinutes: 4300,
     state: 'Resolved',
@@ -54,15 +41,12 @@ const SCANS = [
 
 /** Restarts the app with several days of scans in storage. */
 export async function restartWithScans(page) {
-  const records = SCANS.map(({ ageMinutes, ...scan }, index) => ({
-    id: String(index),
-    institutionId: 'alder',
-    kind: 'ScanLookup',
-    rawValue: scan.studentNumber,
-    scannedAt: Date.now() - ageMinutes * millisecondsInMinute,
-    flagged: false,
-    ...scan,
-  }));
+  const records = SCANS.map(({ ageMinutes, ...fields }) =>
+    createScanRecord(fields.studentNumber, {
+      ...fields,
+      scannedAt: Date.now() - ageMinutes * millisecondsInMinute,
+    }),
+  );
   await page.evaluate(values => {
     values.forEach(value =>
       localStorage.setItem(`scan/${value.id}`, JSON.stringify(value)),

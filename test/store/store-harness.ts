@@ -85,12 +85,7 @@ class StoreHarness {
   }
 
   createSession(overrides = {}) {
-    return {
-      ...this.api.issueSession(),
-      institution: alder,
-      isExpired: false,
-      ...overrides,
-    };
+    return this.api.issueStoredSession(overrides);
   }
 
   async signIn(sessionOverrides = {}) {

@@ -100,6 +100,15 @@ export class FakeResidentApi implements ResidentApi {
     };
   }
 
+  issueStoredSession(overrides = {}) {
+    return {
+      ...this.issueSession(),
+      institution: alder,
+      isExpired: false,
+      ...overrides,
+    };
+  }
+
   private async sendResponse(body) {
     const { failure } = this;
     const delayMs = failure === 'timeout' ? REQUEST_TIMEOUT_MS : this.latencyMs;

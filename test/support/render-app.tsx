@@ -1,7 +1,7 @@
 import { render } from '@testing-library/react-native';
 import { App } from '../../App';
-import { createAppStore } from '../../src/redux/store';
 import { settingsSlice } from '../../src/redux/slices/settings-slice';
+import { createAppStore } from '../../src/redux/store';
 import { createStateRepository } from '../../src/services/storage/state-repository';
 import { flushUpdates, resetDevice } from './device-events';
 import {
@@ -9,7 +9,7 @@ import {
   createMemoryStorage,
 } from './fake-dependencies';
 import { FakeResidentApi } from './fake-resident-api';
-import { alder } from './fixtures';
+import { openTab } from './user-actions';
 
 // Registered on import, so that only tests that render the app get fake timers.
 beforeEach(resetDevice);
@@ -33,12 +33,7 @@ export function createSignedInDependencies({
   const residentApi = Object.assign(new FakeResidentApi(), apiFields);
   const storage = createMemoryStorage();
   const repository = createStateRepository(storage);
-  repository.saveSession({
-    ...residentApi.issueSession(),
-    institution: alder,
-    isExpired: false,
-    ...session,
-  });
+  repository.saveSession(residentApi.issueStoredSession(session));
   repository.saveSettings({ ...settingsSlice.getInitialState(), ...settings });
   scanRecords.forEach(repository.saveScanRecord);
   return createFakeDependencies({ storage, residentApi });
@@ -46,4 +41,10 @@ export function createSignedInDependencies({
 
 export function renderSignedInApp(options = {}) {
   return renderApp(createSignedInDependencies(options));
+}
+
+export async function renderRecent(scanRecords, options = {}) {
+  const dependencies = await renderSignedInApp({ scanRecords, ...options });
+  await openTab('Recent');
+  return dependencies;
 }

@@ -1,6 +1,6 @@
 import { getDisplayName } from '@foyer/core';
 import { randomUUID } from 'node:crypto';
-import { alder, NOW } from './fixtures';
+import { alder, NOW, williamOrtiz } from './fixtures';
 
 /** `fields` holds `state` and whatever that state requires. */
 export function createScanRecord(studentNumber, fields) {
@@ -25,3 +25,21 @@ export function createResolvedRecord(resident, overrides = {}) {
     ...overrides,
   });
 }
+
+export const resolvedRecord = createResolvedRecord(williamOrtiz);
+
+export const pendingRecord = createScanRecord('0012345', {
+  state: 'Pending',
+  job: { createdAt: NOW, attempts: 0, nextAttemptAt: null },
+});
+
+export const notFoundRecord = createScanRecord('0012345', {
+  state: 'NotFound',
+});
+
+export const failedRecord = createScanRecord('0012345', {
+  state: 'Error',
+  errorKind: 'attemptsExhausted',
+});
+
+export const forbiddenRecord = { ...failedRecord, errorKind: 'forbidden' };

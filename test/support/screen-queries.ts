@@ -47,3 +47,7 @@ export function getBackgroundColor(element) {
     ? backgroundColor
     : getBackgroundColor(element.parent);
 }
+
+export function queryFlag(rowName) {
+  return within(getButton(rowName)).queryByLabelText('Flagged');
+}

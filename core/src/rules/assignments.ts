@@ -1,5 +1,9 @@
 import type { CalendarDate } from '../schemas/calendar-date';
-import type { Resident, RoomAssignment } from '../schemas/resident';
+import type {
+  Resident,
+  ResidentStatus,
+  RoomAssignment,
+} from '../schemas/resident';
 
 export function isAssignmentActive(
   { startDate, endDate }: RoomAssignment,
@@ -8,9 +12,13 @@ export function isAssignmentActive(
   return startDate <= today && (!endDate || today <= endDate);
 }
 
-/** Housing systems keep the booking dates of checked-out and cancelled residents. */
+/** Housing systems keep the booking dates after a check-out or a cancellation. */
+export function isEndedStatus(status: ResidentStatus | undefined): boolean {
+  return status === 'CheckedOut' || status === 'Cancelled';
+}
+
 function getValidAssignments({ status, assignments = [] }: Resident) {
-  return status === 'CheckedOut' || status === 'Cancelled' ? [] : assignments;
+  return isEndedStatus(status) ? [] : assignments;
 }
 
 /** Latest start first: on the day of a room change, the new room leads. */
@@ -33,12 +41,20 @@ export function getUpcomingAssignments(
     .sort((left, right) => left.startDate.localeCompare(right.startDate));
 }
 
+export function findRoomAssignment(
+  resident: Resident,
+  roomId: string,
+  today: CalendarDate,
+): RoomAssignment | undefined {
+  return getActiveAssignments(resident, today).find(
+    assignment => assignment.roomId === roomId,
+  );
+}
+
 export function isRoomOccupant(
   resident: Resident,
   roomId: string,
   today: CalendarDate,
 ): boolean {
-  return getActiveAssignments(resident, today).some(
-    assignment => assignment.roomId === roomId,
-  );
+  return findRoomAssignment(resident, roomId, today) !== undefined;
 }

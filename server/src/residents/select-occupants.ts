@@ -1,5 +1,5 @@
 import {
-  getActiveAssignments,
+  findRoomAssignment,
   getDisplayName,
   isRoomOccupant,
   sortByName,
@@ -14,9 +14,7 @@ export function selectOccupants(
   today: CalendarDate,
 ): HousingResident[] {
   function createSortKey(resident: HousingResident): string {
-    const bed = getActiveAssignments(resident, today).find(
-      assignment => assignment.roomId === roomId,
-    )?.bed;
+    const bed = findRoomAssignment(resident, roomId, today)?.bed;
     return [bed, getDisplayName(resident)].join(' ');
   }
 

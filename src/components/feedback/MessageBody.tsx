@@ -20,7 +20,7 @@ export function MessageBody({
       <IconCircle
         icon={icon}
         tone={tone}
-        size={isCompact ? sizes.emblem : sizes.emblemLarge}
+        size={isCompact ? sizes.iconCircle : sizes.iconCircleLarge}
       />
       <ThemedText
         headingLevel={1}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useRootNavigation } from '../../navigation/routes';
+import { useRootNavigation } from '../../hooks/use-root-navigation';
 import { selectPendingRecords } from '../../redux/slices/scans-slice';
 import { selectSession } from '../../redux/slices/session-slice';
 import { useStoreSelector } from '../../redux/store-hooks';

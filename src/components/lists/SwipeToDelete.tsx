@@ -55,7 +55,7 @@ export function SwipeToDelete({
 }
 
 const useStyles = createThemedStyles(palette => ({
-  action: { width: sizes.emblemLarge },
+  action: { width: sizes.swipeAction },
   button: {
     flex: 1,
     alignItems: 'center',

@@ -7,7 +7,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../hooks/use-session';
-import { getToday } from '../../services/format/dates';
+import { useToday } from '../../hooks/use-today';
 import { spacing } from '../../themes/metrics';
 import type { Tone } from '../../themes/palettes';
 import { Badge, type BadgeProps } from '../badges/Badge';
@@ -33,11 +33,12 @@ export function ResidentBadges({
   showsAge,
 }: ResidentBadgesProps) {
   const { t } = useTranslation();
+  const today = useToday();
   const { ageThresholds } = useSession().institution;
   const { status, dateOfBirth, isConfidential } = resident;
   const ageThreshold =
     dateOfBirth &&
-    findAgeThreshold(calculateAge(dateOfBirth, getToday()), ageThresholds);
+    findAgeThreshold(calculateAge(dateOfBirth, today), ageThresholds);
 
   const badges: BadgeProps[] = [];
   if (status && (status !== 'Current' || showsCurrentStatus)) {

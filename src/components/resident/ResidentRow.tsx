@@ -1,5 +1,6 @@
 import { getLegalName, type Resident } from '@foyer/core';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../hooks/use-today';
 import {
   formatCurrentLocation,
   formatResidentName,
@@ -16,9 +17,10 @@ interface ResidentRowProps {
 
 export function ResidentRow({ resident, onPress }: ResidentRowProps) {
   const { t } = useTranslation();
+  const today = useToday();
   const name = formatResidentName(t, resident);
   const legalName = getLegalName(resident);
-  const location = formatCurrentLocation(t, resident);
+  const location = formatCurrentLocation(t, resident, today);
   return (
     <ListRow
       title={name}

@@ -18,7 +18,7 @@ import {
   TriangleAlertIcon,
 } from '../icons/icons';
 
-const APPEARANCES = {
+export const RESIDENCY_APPEARANCES = {
   inAssignedBuilding: { tone: 'success', icon: CircleCheckIcon },
   inResidence: { tone: 'neutral', icon: HouseIcon },
   inOtherBuilding: { tone: 'warning', icon: TriangleAlertIcon },
@@ -34,7 +34,7 @@ export function describeResidency(
   t: TFunction,
   status: ResidencyStatus,
 ): MessageContent {
-  const appearance = APPEARANCES[status.kind];
+  const appearance = RESIDENCY_APPEARANCES[status.kind];
   if (!('assignment' in status)) {
     return {
       ...appearance,

@@ -32,15 +32,17 @@ export const scansSlice = createSlice({
       .addCase(signedOut, () => []),
   selectors: {
     selectScanRecords: records => records,
+    selectScanCount: records => records.length,
     selectScanRecord: (records, id: string | undefined) =>
       id === undefined ? undefined : records.find(record => record.id === id),
   },
 });
 
 export const { scanAdded, scanUpdated, scansRemoved } = scansSlice.actions;
-export const { selectScanRecords, selectScanRecord } = scansSlice.selectors;
+export const { selectScanRecords, selectScanCount, selectScanRecord } =
+  scansSlice.selectors;
 
-/** In the creation order of their jobs. */
+/** In the creation order of their jobs. `reverse` orders those created in the same millisecond. */
 export const selectPendingRecords = createSelector(selectScanRecords, records =>
   records
     .filter(record => record.state === 'Pending')

@@ -5,7 +5,7 @@ import {
 } from '../../services/auth/sign-in-transaction';
 import type { Session } from '../../services/storage/stored-schemas';
 import { signedOut } from '../actions';
-import { selectScanRecords } from '../slices/scans-slice';
+import { selectScanCount } from '../slices/scans-slice';
 import { selectSession, sessionStarted } from '../slices/session-slice';
 import type { Thunk } from '../thunk-types';
 import { processQueue } from './queue';
@@ -55,7 +55,7 @@ export function signOut(): Thunk {
 export function countScansLostTo(session: Session): Thunk<number> {
   return (_dispatch, getState) =>
     isAnotherUser(selectSession(getState()), session)
-      ? selectScanRecords(getState()).length
+      ? selectScanCount(getState())
       : 0;
 }
 

@@ -60,7 +60,7 @@ export function runLookupJob(
 }
 
 /** Reports a result that must not open, because another person may be at the desk by now. */
-export function announceLateResult({ record }: LookupResult): Thunk {
+export function showLateResultToast({ record }: LookupResult): Thunk {
   return dispatch => {
     if (record.state !== 'Pending') {
       dispatch(

@@ -3,7 +3,7 @@ import { getRemainingDelay } from '../../services/queue/retry-schedule';
 import { selectPendingRecords } from '../slices/scans-slice';
 import { selectActiveSession } from '../slices/session-slice';
 import type { Thunk } from '../thunk-types';
-import { announceLateResult, runLookupJob } from './lookup-job';
+import { runLookupJob, showLateResultToast } from './lookup-job';
 import { purgeExpiredScans } from './recent-scans';
 import { checkSessionExpiry } from './requests';
 
@@ -22,7 +22,7 @@ function runQueuePass(selection: JobSelection): Thunk<Promise<void>> {
       if (isSelected && selectActiveSession(getState())) {
         const result = await dispatch(runLookupJob(id));
         if (result) {
-          dispatch(announceLateResult(result));
+          dispatch(showLateResultToast(result));
         }
       }
     }

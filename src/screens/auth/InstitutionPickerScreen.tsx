@@ -66,8 +66,8 @@ const useStyles = createThemedStyles(palette => ({
   logo: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: sizes.emblem,
-    height: sizes.emblem,
+    width: sizes.logo,
+    height: sizes.logo,
     marginTop: spacing.xl,
     marginBottom: spacing.sm,
     borderRadius: radii.dialog,

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDependencies } from '../../hooks/use-dependencies';
-import { useRootNavigation } from '../../navigation/routes';
+import { useRootNavigation } from '../../hooks/use-root-navigation';
 import { useStoreDispatch } from '../../redux/store-hooks';
 import {
   beginSignIn,

@@ -9,6 +9,7 @@ import { TabScreen } from '../../components/layout/TabScreen';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import {
   selectFlaggedRecords,
+  selectScanCount,
   selectScanRecords,
 } from '../../redux/slices/scans-slice';
 import { useStoreDispatch, useStoreSelector } from '../../redux/store-hooks';
@@ -27,7 +28,7 @@ export function RecentScreen() {
   const dispatch = useStoreDispatch();
   const [filterName, setFilterName] = useState<keyof typeof FILTERS>('all');
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
-  const scanCount = useStoreSelector(state => selectScanRecords(state).length);
+  const scanCount = useStoreSelector(selectScanCount);
   const records = useStoreSelector(FILTERS[filterName].selectRecords);
 
   function confirmClear() {

@@ -22,7 +22,7 @@ const STATE_TONES: Record<ScanRecord['state'], Tone> = {
   Error: 'danger',
 };
 
-function ScanCard({ record }: { record: ScanRecord }) {
+function ScanRowContent({ record }: { record: ScanRecord }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { openScanRecord } = useResidentNavigation();
@@ -89,7 +89,7 @@ function ScanCard({ record }: { record: ScanRecord }) {
 }
 
 /** Memoized because Recent stays mounted, and each scan would render every row again. */
-export const ScanRow = memo(ScanCard);
+export const ScanRow = memo(ScanRowContent);
 
 const useStyles = createThemedStyles(palette => ({
   row: {

@@ -6,7 +6,7 @@ import { describeLookup } from '../../components/feedback/message-content';
 import { MessageBody } from '../../components/feedback/MessageBody';
 import { Overlay } from '../../components/overlays/Overlay';
 import { Caption } from '../../components/text/Caption';
-import { useRootNavigation } from '../../navigation/routes';
+import { useRootNavigation } from '../../hooks/use-root-navigation';
 import { useSession } from '../../hooks/use-session';
 import { getLookupStatus } from '../../services/queue/lookup-status';
 import type { UnresolvedScanRecord } from '../../services/storage/stored-schemas';

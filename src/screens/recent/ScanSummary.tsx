@@ -97,7 +97,7 @@ const useStyles = createThemedStyles(palette => ({
   time: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: sizes.thumbnail,
+    minWidth: sizes.timeColumn,
     paddingHorizontal: spacing.sm,
     borderEndWidth: sizes.border,
     borderEndColor: palette.border,

@@ -1,7 +1,7 @@
 import { scansRemoved } from '../../redux/slices/scans-slice';
 import { toastShown } from '../../redux/slices/toast-slice';
 import { useStoreDispatch } from '../../redux/store-hooks';
-import { announceLateResult } from '../../redux/thunks/lookup-job';
+import { showLateResultToast } from '../../redux/thunks/lookup-job';
 import { retryLookup } from '../../redux/thunks/lookups';
 import { toggleScanFlag } from '../../redux/thunks/recent-scans';
 import type { ScanRecord } from '../../services/storage/stored-schemas';
@@ -14,7 +14,7 @@ export function useScanActions(record: ScanRecord) {
     if (result?.record.state === 'Pending') {
       dispatch(toastShown({ messageKey: 'stillPending' }));
     } else if (result) {
-      dispatch(announceLateResult(result));
+      dispatch(showLateResultToast(result));
     }
   }
 

@@ -5,6 +5,7 @@ import { CalendarClockIcon, DoorOpenIcon } from '../../components/icons/icons';
 import { CardRow } from '../../components/lists/CardRow';
 import { Caption } from '../../components/text/Caption';
 import { ThemedText } from '../../components/text/ThemedText';
+import { useRootNavigation } from '../../hooks/use-root-navigation';
 import { useSession } from '../../hooks/use-session';
 import {
   formatBed,
@@ -12,7 +13,6 @@ import {
   formatLocation,
   joinDetails,
 } from '../../i18n/resident-labels';
-import { useRootNavigation } from '../../navigation/routes';
 
 const ROOMS_PERMISSION: Permission = 'rooms:read';
 

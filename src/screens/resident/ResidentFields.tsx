@@ -2,13 +2,15 @@ import { calculateAge, getLegalName, type Resident } from '@foyer/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ThemedText } from '../../components/text/ThemedText';
-import { formatCalendarDate, getToday } from '../../services/format/dates';
+import { useToday } from '../../hooks/use-today';
+import { formatCalendarDate } from '../../services/format/dates';
 import { layoutStyles } from '../../themes/layout-styles';
 import { radii, sizes, spacing } from '../../themes/metrics';
 import { createThemedStyles } from '../../themes/theme-context';
 
 export function ResidentFields({ resident }: { resident: Resident }) {
   const { t } = useTranslation();
+  const today = useToday();
   const styles = useStyles();
   const { studentNumber, dateOfBirth } = resident;
   const fields = [
@@ -23,7 +25,7 @@ export function ResidentFields({ resident }: { resident: Resident }) {
     },
     {
       label: t('resident.age'),
-      value: dateOfBirth && String(calculateAge(dateOfBirth, getToday())),
+      value: dateOfBirth && String(calculateAge(dateOfBirth, today)),
     },
   ].filter(field => field.value);
 

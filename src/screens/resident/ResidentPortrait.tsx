@@ -6,7 +6,7 @@ import { Avatar } from '../../components/images/Avatar';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useIsShortScreen } from '../../hooks/use-is-short-screen';
 import { useResidentPhoto } from '../../hooks/use-resident-photo';
-import { useRootNavigation } from '../../navigation/routes';
+import { useRootNavigation } from '../../hooks/use-root-navigation';
 import { radii, sizes } from '../../themes/metrics';
 
 export function ResidentPortrait({ resident }: { resident: Resident }) {

@@ -12,8 +12,8 @@ import { ResidentBadges } from '../../components/resident/ResidentBadges';
 import { ThemedText } from '../../components/text/ThemedText';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useResidencyStatus } from '../../hooks/use-residency-status';
+import { useToday } from '../../hooks/use-today';
 import { formatResidentName } from '../../i18n/resident-labels';
-import { getToday } from '../../services/format/dates';
 import { layoutStyles } from '../../themes/layout-styles';
 import { spacing } from '../../themes/metrics';
 import { AssignmentCard } from './AssignmentCard';
@@ -24,7 +24,7 @@ const MAX_TITLE_LENGTH = 32;
 
 export function ResidentProfile({ resident }: { resident: Resident }) {
   const { t } = useTranslation();
-  const today = getToday();
+  const today = useToday();
   const name = formatResidentName(t, resident);
   const residency = describeResidency(t, useResidencyStatus(resident));
   const assignments = [

@@ -25,7 +25,7 @@ export function ResidentQueryView({
       forbiddenContent={describeLookup(t, 'forbidden')}
       skeleton={
         <Skeleton style={[layoutStyles.cardList, styles.skeleton]}>
-          <SkeletonBlock width="100%" height={sizes.emblem} />
+          <SkeletonBlock width="100%" height={sizes.control + spacing.sm} />
           <SkeletonBlock
             width={sizes.portrait}
             height={sizes.portrait}

@@ -1,4 +1,4 @@
-import { getActiveAssignments, type Resident } from '@foyer/core';
+import { findRoomAssignment, type Resident } from '@foyer/core';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { MessageView } from '../../components/feedback/MessageView';
@@ -8,8 +8,8 @@ import { Caption } from '../../components/text/Caption';
 import { ThemedText } from '../../components/text/ThemedText';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useResidentNavigation } from '../../hooks/use-resident-navigation';
+import { useToday } from '../../hooks/use-today';
 import { formatBed } from '../../i18n/resident-labels';
-import { getToday } from '../../services/format/dates';
 import { layoutStyles } from '../../themes/layout-styles';
 
 interface OccupantListProps {
@@ -19,14 +19,13 @@ interface OccupantListProps {
 
 export function OccupantList({ roomId, occupants }: OccupantListProps) {
   const { t } = useTranslation();
+  const today = useToday();
   const { openResident } = useResidentNavigation();
   const countLabel = t('rooms.occupantCount', { count: occupants.length });
   useAnnouncement(countLabel);
 
   function renderOccupant(occupant: Resident) {
-    const assignment = getActiveAssignments(occupant, getToday()).find(
-      candidate => candidate.roomId === roomId,
-    );
+    const assignment = findRoomAssignment(occupant, roomId, today);
     const bedLabel = assignment && formatBed(t, assignment);
     return (
       <ResidentCard

@@ -6,6 +6,9 @@ import { usePalette } from '../../themes/theme-context';
 const VIEW_BOX_WIDTH = 390;
 const VIEW_BOX_HEIGHT = 236;
 
+/** Far above the bottom panel's 1, so that on a short screen the outline shrinks first. */
+const SHRINK_FACTOR = 1000;
+
 /** A rectangle larger than any screen, with a 350 × 220 hole: the proportions of an ID card. */
 const SCRIM_PATH =
   'M-1000-1000H1400V1400H-1000Z' +
@@ -42,6 +45,5 @@ export function CardOutline() {
 }
 
 const styles = StyleSheet.create({
-  // Gives up its height first; below the minimum, the text under it scrolls.
-  outline: { flexShrink: 1000, minHeight: sizes.emblemLarge },
+  outline: { flexShrink: SHRINK_FACTOR, minHeight: sizes.minCardOutline },
 });

@@ -9,7 +9,7 @@ import {
 } from '../../components/icons/icons';
 import { ThemedText } from '../../components/text/ThemedText';
 import type { LatestLookup } from '../../hooks/use-latest-lookup';
-import { useRootNavigation } from '../../navigation/routes';
+import { useRootNavigation } from '../../hooks/use-root-navigation';
 import { selectPendingRecords } from '../../redux/slices/scans-slice';
 import { selectSettings } from '../../redux/slices/settings-slice';
 import { useStoreSelector } from '../../redux/store-hooks';

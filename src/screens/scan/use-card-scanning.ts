@@ -1,51 +1,24 @@
-import {
-  getResidencyStatus,
-  type ResidencyStatus,
-  type Resident,
-} from '@foyer/core';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useStore } from 'react-redux';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useLatestLookup } from '../../hooks/use-latest-lookup';
 import { useResidentNavigation } from '../../hooks/use-resident-navigation';
 import { useSession } from '../../hooks/use-session';
-import type { HapticEffect } from '../../platform/app-dependencies';
 import type { RootState } from '../../redux/root-reducer';
 import { selectSettings } from '../../redux/slices/settings-slice';
 import { toastDismissed, toastShown } from '../../redux/slices/toast-slice';
 import { useStoreDispatch } from '../../redux/store-hooks';
-import { getToday } from '../../services/format/dates';
 import {
   createDecodeFilter,
   type DecodedCard,
 } from '../../services/scan/decode-filter';
+import { getResultHaptic } from './result-haptic';
 
 // React Native provides this global but does not declare it.
 declare const performance: { now(): number };
 
 /** After this long, a result could be mistaken for the next person's. */
 const RESULT_DURATION_MS = 30_000;
-
-const NEUTRAL_KINDS: ResidencyStatus['kind'][] = [
-  'inResidence',
-  'undetermined',
-];
-
-/** `success` means only that the person lives in the user's building. */
-function getResultHaptic(
-  residents: Resident[],
-  assignedBuildingId: string | null,
-): HapticEffect | null {
-  const [resident] = residents;
-  if (!resident || residents.length > 1) {
-    return 'warning';
-  }
-  const { kind } = getResidencyStatus(resident, assignedBuildingId, getToday());
-  if (NEUTRAL_KINDS.includes(kind)) {
-    return null;
-  }
-  return kind === 'inAssignedBuilding' ? 'success' : 'warning';
-}
 
 export function useCardScanning(isActive: boolean) {
   const { playHaptic } = useDependencies();

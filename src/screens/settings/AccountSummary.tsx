@@ -12,7 +12,7 @@ export function AccountSummary() {
   return (
     <View accessible style={styles.summary}>
       <View style={styles.ring}>
-        <Avatar name={userDisplayName} size={sizes.emblemLarge} />
+        <Avatar name={userDisplayName} size={sizes.avatarLarge} />
       </View>
       <ThemedText variant="heading" isCentered>
         {userDisplayName}

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Caption } from '../../components/text/Caption';
 import { SectionHeading } from '../../components/text/SectionHeading';
 import { useDependencies } from '../../hooks/use-dependencies';
-import { useRootNavigation } from '../../navigation/routes';
+import { useRootNavigation } from '../../hooks/use-root-navigation';
 import {
   selectSettings,
   settingsChanged,

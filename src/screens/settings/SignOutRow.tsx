@@ -4,14 +4,14 @@ import { Icon } from '../../components/icons/Icon';
 import { LogOutIcon } from '../../components/icons/icons';
 import { ListRow } from '../../components/lists/ListRow';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
-import { selectScanRecords } from '../../redux/slices/scans-slice';
+import { selectScanCount } from '../../redux/slices/scans-slice';
 import { useStoreDispatch, useStoreSelector } from '../../redux/store-hooks';
 import { signOut } from '../../redux/thunks/authentication';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
-  const scanCount = useStoreSelector(state => selectScanRecords(state).length);
+  const scanCount = useStoreSelector(selectScanCount);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>

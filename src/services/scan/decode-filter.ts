@@ -29,14 +29,16 @@ function isAlternating([first, second, third, fourth]: string[]): boolean {
 export function createDecodeFilter(pattern: string) {
   const cardWindow = createDuplicateWindow();
   const warningWindow = createDuplicateWindow();
+  /** The numbers in the last four frames that had one, newest first. */
   let recentNumbers: string[] = [];
   let lastRejectedValue: string | undefined;
   let lastCardTime = -Infinity;
   let lastMultipleCardsTime = -Infinity;
 
   function processCard(card: DecodedCard, now: number): DecodeEvent | null {
+    const [, previousNumber] = recentNumbers;
     const isConfirmed =
-      recentNumbers[1] === card.studentNumber &&
+      previousNumber === card.studentNumber &&
       now - lastMultipleCardsTime >= IN_VIEW_DURATION_MS;
     return isConfirmed && cardWindow.claimValue(card.studentNumber, now)
       ? { type: 'card', card }
