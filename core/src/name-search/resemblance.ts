@@ -3,7 +3,7 @@ import { createPhoneticKey, getStem, removeVowels } from './phonetic-key';
 
 /**
  * Each value is the number of residents among whom such a resemblance is still
- * unlikely to be a coincidence. Two shared letters single out the only Ehler on
+ * unlikely to be a coincidence. Two shared letters single out the only Thackeray on
  * a campus, but not one of a hundred Smiths.
  */
 export const RESEMBLANCE = {
@@ -68,7 +68,7 @@ export function scoreShortForm(
   if (short.length < 2) {
     return RESEMBLANCE.none;
   }
-  // Viqui for Victoria, Noah for Manoah.
+  // Thadee for Thaddeus, Mina for Wilhelmina.
   if (
     long.startsWith(stem.slice(0, 4)) ||
     (short.length >= 4 && long.includes(short))

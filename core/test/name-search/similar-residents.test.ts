@@ -7,7 +7,7 @@ test.each([
   ['Jhon Smith', 'John/Smith'],
   ['Jhon', 'John/Smith'],
   ['Yousseph Haddad', 'Yusef/Haddad'],
-  ['Viqui Kelley', 'Victoria/Kelley'],
+  ['Vykki Marsh', 'Victoria/Marsh'],
   ['Tildy Wren', 'Matilda/Wren'],
   ['Ramoncito Vega', 'Ramón/Vega'],
   ['William Thakerey', 'William/Thackeray'],
@@ -20,13 +20,13 @@ test.each([
 });
 
 test.each([
-  ['an unrelated given name', 'Molly Drennan', 'Peter/Drennan'],
-  ['a surname that only starts alike', 'Antonio Colbeth', 'Antonio/Cole'],
+  ['an unrelated given name', 'Molly Wren', 'Peter/Wren'],
+  ['a surname that only starts alike', 'Irene Marshbanks', 'Irene/Marsh'],
   ['two unmatched tokens', 'Jhon Smiht', 'John/Smith'],
   [
     'a surname token that resembles the preferred name',
-    'Bennett Bentz',
-    'Bennett/Tobon/Ben',
+    'Benjamin Benton',
+    'Benjamin/Wren/Ben',
   ],
 ])('lists nobody for %s', (_reason, query, label) => {
   const residents = createResidents(label);
@@ -58,9 +58,9 @@ test('lists a name that resembles a variant of the token', () => {
 });
 
 test('lists the closest resemblance first', () => {
-  const residents = createResidents('Victoria/Kelley', 'Vicky/Kelley');
+  const residents = createResidents('Victoria/Marsh', 'Vicky/Marsh');
 
-  const similar = findSimilarResidents(residents, createTokens('Viqui Kelley'));
+  const similar = findSimilarResidents(residents, createTokens('Vykki Marsh'));
 
   expect(similar).toMatchObject([
     { firstName: 'Vicky' },
