@@ -21,14 +21,19 @@ function getValidAssignments({ status, assignments = [] }: Resident) {
   return isEndedStatus(status) ? [] : assignments;
 }
 
-/** Latest start first: on the day of a room change, the new room leads. */
+/** Checked-in rooms first, then the latest start: on the day of a room change, the new room leads. */
 export function getActiveAssignments(
   resident: Resident,
   today: CalendarDate,
 ): RoomAssignment[] {
   return getValidAssignments(resident)
     .filter(assignment => isAssignmentActive(assignment, today))
-    .sort((left, right) => right.startDate.localeCompare(left.startDate));
+    .sort(
+      (left, right) =>
+        Number(left.isTentative ?? false) -
+          Number(right.isTentative ?? false) ||
+        right.startDate.localeCompare(left.startDate),
+    );
 }
 
 /** Earliest start first. */

@@ -38,7 +38,8 @@ export function getResidencyStatus(
   const activeAssignments = getActiveAssignments(resident, today);
   const assignment =
     activeAssignments.find(
-      ({ buildingId }) => buildingId === assignedBuildingId,
+      ({ buildingId, isTentative }) =>
+        buildingId === assignedBuildingId && !isTentative,
     ) ?? activeAssignments[0];
   if (!assignment) {
     const [nextAssignment] = getUpcomingAssignments(resident, today);
@@ -46,7 +47,7 @@ export function getResidencyStatus(
       ? { kind: 'upcoming', assignment: nextAssignment }
       : { kind: 'noCurrentRoom' };
   }
-  if (status === 'Tentative') {
+  if (status === 'Tentative' || assignment.isTentative) {
     return { kind: 'notCheckedIn', assignment };
   }
   if (assignedBuildingId === null) {

@@ -17,6 +17,8 @@ export const roomAssignmentSchema = z.object({
   bed: z.string().nullish(),
   startDate: calendarDateSchema,
   endDate: calendarDateSchema.nullish(),
+  /** The room is reserved but not checked in to, whatever the resident's own status. */
+  isTentative: z.boolean().optional(),
 });
 
 /** Every field except `entryId` is absent when the user may not read it. */

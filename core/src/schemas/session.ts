@@ -3,6 +3,8 @@ import { z } from 'zod';
 /** Path of the app's callback URL, relative to `Institution.apiBaseUrl`. */
 export const SIGN_IN_CALLBACK_PATH = '/auth/complete';
 
+export const MAX_SESSION_LIFETIME_MS = 12 * 60 * 60 * 1000;
+
 /** Sign-in is refused without `residents:read`. */
 export const PERMISSIONS = [
   'residents:read',

@@ -64,3 +64,18 @@ test('returns inOtherBuilding on the day before a move into the assigned buildin
     assignment: birchAssignment,
   });
 });
+
+test.each([
+  ['inOtherBuilding', [birchAssignment]],
+  ['notCheckedIn', []],
+])(
+  'returns %s for a Current resident whose room in the assigned building is tentative',
+  (expectedKind, otherAssignments) => {
+    const resident = createResident('Current', [
+      { ...oakAssignment, isTentative: true },
+      ...otherAssignments,
+    ]);
+
+    expect(getResidencyStatus(resident, 'oak', TODAY).kind).toBe(expectedKind);
+  },
+);

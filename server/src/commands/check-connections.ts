@@ -37,6 +37,11 @@ async function checkHousingSystem(
   if (permissions?.length) {
     throw new Error('Housing system accepted an invalid credential');
   }
+  if (permissions) {
+    throw new Error(
+      'Inconclusive: an invalid credential got 403 instead of 401. Confirm that no firewall blocks this server',
+    );
+  }
 }
 
 const CHECKS_BY_FIELD = {

@@ -56,7 +56,9 @@ export const institutionFileSchema = z.strictObject({
   id: institutionIdSchema,
   name: textSchema.normalize().max(200),
   timeZone: textSchema.refine(
-    timeZone => runsWithoutError(() => getToday(timeZone)),
+    // Intl also accepts ambiguous abbreviations: it reads "BST" as Asia/Dhaka.
+    timeZone =>
+      /\/|^UTC$/i.test(timeZone) && runsWithoutError(() => getToday(timeZone)),
     'Must be an IANA time zone, such as "America/Chicago"',
   ),
   studentNumberPattern: studentNumberPatternSchema.default('\\d{6,10}'),

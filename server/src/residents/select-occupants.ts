@@ -6,6 +6,7 @@ import {
   type CalendarDate,
 } from '@foyer/core';
 import type { HousingResident } from '../housing/housing-adapter';
+import { ApiError } from '../http/api-error';
 
 /** Returns the `residents` who occupy `roomId` on `today`, sorted by bed, then by name. */
 export function selectOccupants(
@@ -13,6 +14,11 @@ export function selectOccupants(
   roomId: string,
   today: CalendarDate,
 ): HousingResident[] {
+  // Without dates, an occupied room would be reported as empty.
+  if (residents.some(({ assignments }) => !assignments)) {
+    throw new ApiError('forbidden', 'Room assignments are withheld');
+  }
+
   function createSortKey(resident: HousingResident): string {
     const bed = findRoomAssignment(resident, roomId, today)?.bed;
     return [bed, getDisplayName(resident)].join(' ');

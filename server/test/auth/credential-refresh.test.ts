@@ -2,6 +2,10 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import { startHttpServer } from '../../../dev/stack/http-server';
+import {
+  findSession,
+  updateSessionCredential,
+} from '../../src/auth/sessions/session-repository';
 import { PATHS } from '../support/resident-paths';
 import { createResponder, getDistinctStatuses } from '../support/responses';
 import { startTestStack } from '../support/test-stack';
@@ -19,6 +23,20 @@ function markRefreshDue() {
 async function signInWithRefreshDue() {
   const director = await stack.signIn();
   await markRefreshDue();
+  return director;
+}
+
+async function signInWithExpiredCredential() {
+  const director = await stack.signIn();
+  const { rows } = await stack.pool.query('SELECT token_hash FROM sessions');
+  const { tokenHash, credential } = await findSession(
+    stack,
+    rows[0].token_hash,
+  );
+  await updateSessionCredential(stack, tokenHash, {
+    ...credential,
+    expiresAt: Date.now() - 1000,
+  });
   return director;
 }
 
@@ -78,8 +96,17 @@ test('gives 401 when the provider has revoked the refresh token', async () => {
   assert.equal(status, 401);
 });
 
-test('gives 502 while the provider is down', async context => {
+test('uses an unexpired access token while the provider is down', async context => {
   const director = await signInWithRefreshDue();
+  await replaceProvider(context, createResponder(503));
+
+  const { status } = await director.get(PATHS.numberLookup);
+
+  assert.equal(status, 200);
+});
+
+test('gives 502 for an expired access token while the provider is down', async context => {
+  const director = await signInWithExpiredCredential();
   await replaceProvider(context, createResponder(503));
 
   const { status } = await director.get(PATHS.numberLookup);
@@ -88,7 +115,7 @@ test('gives 502 while the provider is down', async context => {
 });
 
 test('keeps the session through an outage of the provider', async context => {
-  const director = await signInWithRefreshDue();
+  const director = await signInWithExpiredCredential();
   await replaceProvider(context, createResponder(503));
   await director.get(PATHS.numberLookup);
   await setIssuer(identityProvider.issuer);
@@ -99,7 +126,7 @@ test('keeps the session through an outage of the provider', async context => {
 });
 
 test('gives 504 to every concurrent request when the provider hangs', async context => {
-  const director = await signInWithRefreshDue();
+  const director = await signInWithExpiredCredential();
   const instanceUrl = await stack.startInstance({ upstreamTimeoutMs: 300 });
   await replaceProvider(context, () => {});
 

@@ -16,6 +16,16 @@ const { williamOrtiz, andreWallace } = fixtures;
 
 for (const system of HOUSING_SYSTEMS) {
   describe(`${system.name} adapter: resident lookup`, () => {
+    test('marks an assignment that is not checked in as tentative', async t => {
+      const adapter = await connectAdapter(t, system);
+
+      const [resident] = await adapter.findResidentsByIds([
+        fixtures.notCheckedIn.entryId,
+      ]);
+
+      assert.equal(resident.assignments[0].isTentative, true);
+    });
+
     test('returns exactly the allowlisted fields of a resident', async t => {
       const adapter = await connectAdapter(t, system);
       const {

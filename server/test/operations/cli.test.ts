@@ -105,6 +105,7 @@ test('check reports a wrong clientSecret', async () => {
 });
 
 for (const [description, status, body, expectedOutput] of [
+  ['a blocked housing URL', 403, '', /^housing: .*Inconclusive/m],
   ['a wrong housing URL', 404, '', /^housing: .*404/m],
   [
     'a housing API without authentication',

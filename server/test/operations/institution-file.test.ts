@@ -45,6 +45,7 @@ for (const [overrides, expectedMessage] of [
   [{ name: 'Saint\0' }, 'name: Must not contain control characters'],
   [{ name: undefined }, 'name: Invalid input'],
   [{ timeZone: 'Eastern Standard Time' }, 'timeZone: Must be an IANA'],
+  [{ timeZone: 'BST' }, 'timeZone: Must be an IANA'],
   [{ timezone: 'UTC' }, 'Unrecognized key: "timezone"'],
   [{ studentNumberPattern: '(\\d' }, 'studentNumberPattern: Must be a regular'],
   [

@@ -118,3 +118,15 @@ for (const { adapter, institutionId } of INSTITUTIONS_BY_ADAPTER) {
     assert.equal(status, 200);
   });
 }
+
+test("rest: gives 502, not a denial, for a firewall's 403 page", async () => {
+  const director = await stack.signIn();
+  stack.replaceHousing(
+    'alder',
+    createResponder(403, { 'content-type': 'text/html' }, '<h1>Blocked</h1>'),
+  );
+
+  const { status } = await director.get(PATHS.numberLookup);
+
+  assert.equal(status, 502);
+});

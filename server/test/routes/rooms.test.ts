@@ -72,3 +72,13 @@ for (const [timeZone, expectedCount] of [
     assert.equal(body.length, expectedCount);
   });
 }
+
+test('gives 403, not an empty room, when assignments are withheld', async () => {
+  const director = await stack.signIn();
+  const page = JSON.stringify({ items: [{ entryId: '1' }], hasMore: false });
+  stack.replaceHousing('alder', createResponder(200, {}, page));
+
+  const { status } = await director.get('/rooms/1/occupants');
+
+  assert.equal(status, 403);
+});

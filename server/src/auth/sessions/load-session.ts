@@ -8,17 +8,26 @@ import {
   acquireRefreshLease,
   deleteSession,
   findSession,
+  postponeRefresh,
   releaseRefreshLease,
   updateSessionCredential,
   type Session,
 } from './session-repository';
 
 const LEASE_POLL_INTERVAL_MS = 100;
+const REFRESH_RETRY_DELAY_MS = 60_000;
 
-/** Deletes the session when the identity provider has ended its grant. */
+/**
+ * Deletes the session when the identity provider has ended its grant. After any
+ * other failure, an unexpired access token stays in use.
+ */
 async function refreshSession(
   database: Database,
-  { tokenHash, institution, credential: { refreshToken = '' } }: Session,
+  {
+    tokenHash,
+    institution,
+    credential: { refreshToken = '', expiresAt = 0 },
+  }: Session,
   signal: AbortSignal,
 ): Promise<void> {
   try {
@@ -30,10 +39,13 @@ async function refreshSession(
     const credential = await client.refreshCredential(refreshToken);
     await updateSessionCredential(database, tokenHash, credential);
   } catch (error) {
-    if (!hasOauthErrorCode(error, 'invalid_grant')) {
+    if (hasOauthErrorCode(error, 'invalid_grant')) {
+      await deleteSession(database, tokenHash);
+    } else if (Date.now() + REFRESH_RETRY_DELAY_MS < expiresAt) {
+      await postponeRefresh(database, tokenHash, REFRESH_RETRY_DELAY_MS);
+    } else {
       throw error;
     }
-    await deleteSession(database, tokenHash);
   } finally {
     await releaseRefreshLease(database, tokenHash);
   }

@@ -1,6 +1,5 @@
+import { MAX_SESSION_LIFETIME_MS } from '@foyer/core';
 import type { HousingCredential } from '../identity';
-
-const MAX_SESSION_LIFETIME_MS = 12 * 60 * 60 * 1000;
 
 /** A ratio, because a fixed margin could exceed a short token lifetime. */
 const REFRESH_LIFETIME_RATIO = 0.8;

@@ -114,6 +114,18 @@ export async function releaseRefreshLease(
   );
 }
 
+export async function postponeRefresh(
+  database: Database,
+  tokenHash: string,
+  delayMs: number,
+): Promise<void> {
+  await runQuery(
+    database,
+    'UPDATE sessions SET refresh_due_at = $2 WHERE token_hash = $1',
+    [tokenHash, new Date(Date.now() + delayMs)],
+  );
+}
+
 export async function updateSessionCredential(
   database: Database,
   tokenHash: string,

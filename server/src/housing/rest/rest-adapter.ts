@@ -100,12 +100,9 @@ export class RestAdapter implements HousingAdapter {
     const residents = await this.client
       .readList({ path }, residentPageSchema)
       .catch(rethrowNotFound);
-    // Without dates, an occupied room would be reported as empty.
-    if (residents.some(({ assignments }) => !assignments)) {
-      throw new HousingError('forbidden', 'Room assignments are withheld');
-    }
-    return this.mapResidents(residents).filter(({ assignments }) =>
-      assignments?.some(assignment => assignment.roomId === roomId),
+    return this.mapResidents(residents).filter(
+      ({ assignments }) =>
+        assignments?.some(assignment => assignment.roomId === roomId) ?? true,
     );
   }
 

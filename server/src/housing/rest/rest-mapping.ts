@@ -30,6 +30,7 @@ function mapAssignments(
       ...assignment,
       bed: bed || null,
       endDate: endDate || null,
+      ...(status === 'Tentative' && { isTentative: true }),
     }));
 }
 

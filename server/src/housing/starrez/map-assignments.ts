@@ -46,6 +46,7 @@ function mapAssignment(
     bed: getBedLabel(bed.Description, room.Description),
     startDate: booking.CheckInDate,
     endDate: booking.CheckOutDate,
+    ...(booking.EntryStatusEnum === 'Tentative' && { isTentative: true }),
   };
 }
 
