@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
+import { MAX_DATA_AGE_SECONDS } from '../redux/backend-queries';
 
-const MAX_DATA_AGE_MS = millisecondsInMinute;
+const MAX_DATA_AGE_MS = MAX_DATA_AGE_SECONDS * 1000;
 
 export interface RefetchableQuery {
   fulfilledTimeStamp?: number;

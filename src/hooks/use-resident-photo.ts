@@ -1,14 +1,30 @@
 import type { Resident } from '@foyer/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { selectIsConnected } from '../redux/slices/device-slice';
+import { useStoreSelector } from '../redux/store-hooks';
 import { resolvePhotoUrl, type PhotoSize } from '../services/api/photo-url';
 import { useSession } from './use-session';
 
-/** Returns the props of the resident's `RemoteImage`, or null when there is no photo or it failed to load. */
+/** `photo` holds the props of a `RemoteImage`. It is null when there is no photo, or it failed to load. */
 export function useResidentPhoto({ photoUrl }: Resident, size: PhotoSize) {
   const { institution, accessToken } = useSession();
+  const isConnected = useStoreSelector(selectIsConnected);
   const [failedUrl, setFailedUrl] = useState<string>();
   const url = resolvePhotoUrl(photoUrl, institution.apiBaseUrl, size);
-  return url && url !== failedUrl
-    ? { url, accessToken, onError: () => setFailedUrl(url) }
-    : null;
+  const hasFailed = url === failedUrl;
+
+  useEffect(() => {
+    if (isConnected) {
+      setFailedUrl(undefined);
+    }
+  }, [isConnected]);
+
+  return {
+    photo:
+      url && !hasFailed
+        ? { url, accessToken, onError: () => setFailedUrl(url) }
+        : null,
+    hasFailed,
+    reloadPhoto: () => setFailedUrl(undefined),
+  };
 }

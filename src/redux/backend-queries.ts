@@ -16,6 +16,9 @@ import type { RequestContext, ResidentApi } from '../services/api/resident-api';
 import type { StoreDispatch } from './thunk-types';
 import { fetchInstitutions, sendAuthorizedRequest } from './thunks/requests';
 
+/** Older data is loaded again before, or as, a screen shows it. */
+export const MAX_DATA_AGE_SECONDS = 60;
+
 /** RTK Query types `dispatch` without this store's state and context. */
 function getStoreDispatch({ dispatch }: BaseQueryApi) {
   return dispatch as StoreDispatch;
@@ -44,6 +47,7 @@ export const backendQueries = createApi({
   reducerPath: 'backendQueries',
   // RTK Query's placeholder for an API whose endpoints all define `queryFn`.
   baseQuery: fakeBaseQuery<ApiFailure>(),
+  keepUnusedDataFor: MAX_DATA_AGE_SECONDS,
   refetchOnFocus: true,
   refetchOnReconnect: true,
   endpoints: build => ({
@@ -104,11 +108,11 @@ function createResidentEntry(resident: Resident) {
   } as const;
 }
 
-/** Lets Resident detail show `resident` without a request. */
-export function cacheResident(resident: Resident) {
-  return backendQueries.util.upsertQueryEntries([
-    createResidentEntry(resident),
-  ]);
+/** Lets Resident detail show `residents` without a request, until the unused entries expire. */
+export function cacheResidents(residents: Resident[]) {
+  return backendQueries.util.upsertQueryEntries(
+    residents.map(createResidentEntry),
+  );
 }
 
 /** Lets the chooser and Resident detail show `residents` without a second request. */

@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import type { AppDependencies } from '../platform/app-dependencies';
 import { backendQueries } from './backend-queries';
 import { createCacheResetMiddleware } from './middleware/cache-reset';
+import { listedResidentsMiddleware } from './middleware/listed-residents';
 import { createPersistenceMiddleware } from './middleware/persistence';
 import { rootReducer } from './root-reducer';
 import type { StoreContext } from './thunk-types';
@@ -24,6 +25,7 @@ export function createAppStore(dependencies: AppDependencies) {
         serializableCheck: false,
       }).concat(
         backendQueries.middleware,
+        listedResidentsMiddleware,
         createCacheResetMiddleware(dependencies),
         createPersistenceMiddleware(context),
       ),

@@ -206,6 +206,14 @@ describe('warnings', () => {
     expect(getTexts(/Confidential/)).toEqual([]);
   });
 
+  test("does not announce a confidential resident's name or hall", async () => {
+    const { announceMessage } = await renderResidentDetail({
+      isConfidential: true,
+    });
+
+    expect(announceMessage).toHaveBeenLastCalledWith('Confidential resident');
+  });
+
   test('announces the name and residency to a screen reader', async () => {
     const { announceMessage } = await renderResidentDetail({
       status: 'CheckedOut',
@@ -248,6 +256,15 @@ describe('photo', () => {
       expect(getInitials()).toBeOnTheScreen();
     },
   );
+
+  test('loads a failed photo again on request', async () => {
+    await renderResidentDetail();
+    await emitEvent(queryPhoto(), 'error');
+
+    await pressButton('Reload photo');
+
+    expect(queryPhoto()).toBeOnTheScreen();
+  });
 
   test('falls back to initials when the image fails to load', async () => {
     await renderResidentDetail();

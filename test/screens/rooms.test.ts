@@ -8,6 +8,7 @@ import {
 } from '../support/device-events';
 import {
   andreWallace,
+  createAssignment,
   createBuildingSettings,
   oakHall,
   williamOrtiz,
@@ -125,6 +126,26 @@ describe('occupants', () => {
 
     expect(getHeading('Room 214')).toBeVisible();
     expect(getButton('Andre Wallace')).toBeVisible();
+  });
+
+  test('loads a resident again when the tapped row is minutes old', async () => {
+    const { residentApi } = await renderSignedInApp();
+    await openRoom('Oak Hall', 'Room 214');
+    residentApi.residents = [{ ...williamOrtiz, status: 'Cancelled' }];
+    await advanceTime(120_000);
+
+    await pressButton('Bill Ortiz');
+
+    expect(screen.getByText('Housing cancelled')).toBeVisible();
+  });
+
+  test('marks an occupant who has not checked in to the room', async () => {
+    const assignments = [createAssignment({ isTentative: true })];
+    await renderSignedInApp({ residents: [{ ...williamOrtiz, assignments }] });
+
+    await openRoom('Oak Hall', 'Room 214');
+
+    expect(getButton('Bill Ortiz')).toHaveTextContent(/Not checked in yet/);
   });
 
   test('loads the occupants again when the user returns minutes later', async () => {

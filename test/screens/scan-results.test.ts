@@ -137,6 +137,16 @@ describe('which result opens', () => {
   });
 });
 
+test('does not blame the connection for a 5xx', async () => {
+  await renderSignedInApp({ failure: 'server' });
+
+  await scanCard('A0012345');
+
+  expect(getTexts(/Will look up/)).toEqual([
+    'Will look up when the service is back.',
+  ]);
+});
+
 describe('waiting count', () => {
   test('counts the queued lookups and opens them in Recent', async () => {
     await renderSignedInApp({ failure: 'network' });
@@ -209,6 +219,18 @@ describe('Keep scanning', () => {
     expect(getButton('Bill Ortiz')).toHaveTextContent(/Lives in Oak Hall/);
     expect(queryPhoto(getButton('Bill Ortiz'))).toBeOnTheScreen();
     expect(getScanner()).toHaveProp('isActive', true);
+  });
+
+  test("removes the result when an earlier person's card returns within 3 s", async () => {
+    await renderSignedInApp({ settings });
+    await scanCard('A0027710');
+    await scanCard('A0012345');
+
+    await scanCard('A0027710');
+
+    expect(getTexts(/Ortiz|Already scanned/)).toEqual([
+      expect.stringContaining('Already scanned'),
+    ]);
   });
 
   test('opens Resident detail from the card', async () => {

@@ -7,6 +7,7 @@ import {
   getCampusPage,
   signIn,
   submitCredentials,
+  submitStarRezToken,
 } from '../e2e/support/sign-in';
 import { overrideResponse } from './backend-responses';
 import { captureScreen } from './capture-screen';
@@ -52,6 +53,9 @@ test('StarRez token linking', async ({ page }) => {
   await submitCredentials(page, 'director');
   await getCampusPage(page).getByLabel('Web service token').waitFor();
   await captureScreen(page, 'sign-in-link-token', 'Cancel');
+  await submitStarRezToken(page, 'invalid-token');
+  await getCampusPage(page).getByRole('alert').waitFor();
+  await captureScreen(page, 'sign-in-link-token-error', 'Cancel');
 });
 
 test('expired session', async ({ page }) => {

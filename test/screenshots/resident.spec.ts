@@ -44,6 +44,13 @@ test('resident without My building', async ({ page }) => {
   await captureScreen(page, 'resident-photo', 'Close');
 });
 
+test('photo that failed to load', async ({ page }) => {
+  await signIn(page);
+  await overrideResponse(page, '/photos', 'error');
+  await showCard(page, 'williamOrtiz');
+  await captureScreen(page, 'resident-photo-error', 'Reload photo');
+});
+
 test('restricted fields', async ({ page }) => {
   await signIn(page, { username: 'desk' });
   await showCard(page, 'williamOrtiz');

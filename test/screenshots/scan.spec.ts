@@ -5,6 +5,7 @@ import {
   openTab,
   pressButton,
   queueScan,
+  scanCards,
 } from '../e2e/support/screens';
 import { signIn } from '../e2e/support/sign-in';
 import { overrideResponse } from './backend-responses';
@@ -29,9 +30,23 @@ test('scan outcomes', async ({ page }) => {
   await captureScreen(page, 'scan-not-found', 'No residents match.');
   await showCard(page, 'deniedToDesk');
   await captureScreen(page, 'scan-denied', "You don't have access");
+  await overrideResponse(page, '/residents', 'error');
+  await showCard(page, 'andreWallace');
+  await captureScreen(page, 'scan-error', 'when the service is back');
+});
+
+test('slow lookup', async ({ page }) => {
+  await signIn(page);
   await overrideResponse(page, '/residents', 'loading');
   await showCard(page, 'williamOrtiz');
   await captureScreen(page, 'scan-loading', 'Looking up');
+});
+
+test('duplicate card', async ({ page }) => {
+  await signIn(page);
+  await scanCards(page, ['williamOrtiz']);
+  await showCard(page, 'williamOrtiz');
+  await captureScreen(page, 'scan-duplicate', 'Already scanned');
 });
 
 test('offline scan', async ({ page }) => {

@@ -102,7 +102,11 @@ describe('duplicates', () => {
     repeatFrames(500, [OTHER_CARD]);
     repeatFrames(500, [CARD]);
 
-    expect(events).toEqual([cardEvent, otherCardEvent]);
+    expect(events).toEqual([
+      cardEvent,
+      otherCardEvent,
+      { type: 'duplicateCard', isLatestCard: false },
+    ]);
   });
 });
 
@@ -114,10 +118,10 @@ describe('when the camera resumes a minute after a scan', () => {
     events = [];
   });
 
-  test('ignores the card that stayed in view', () => {
+  test('reports the card that stayed in view as one duplicate', () => {
     repeatFrames(10_000, [CARD]);
 
-    expect(events).toEqual([]);
+    expect(events).toEqual([{ type: 'duplicateCard', isLatestCard: true }]);
   });
 
   test('reports another card at once', () => {

@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour } from 'date-fns/constants';
 import { scansRemoved } from '../../src/redux/slices/scans-slice';
 import {
   handleConnectivityChange,
@@ -78,7 +78,7 @@ describe('after a lookup fails with a 5xx', () => {
   test('setting the clock back does not postpone the attempt', async () => {
     app.api.failure = null;
 
-    jest.setSystemTime(NOW - millisecondsInDay);
+    jest.setSystemTime(NOW - millisecondsInHour);
     await advanceTime(5_000);
 
     expect(app.records).toMatchObject([{ state: 'Resolved' }]);

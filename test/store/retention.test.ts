@@ -11,10 +11,6 @@ let app;
 
 beforeEach(async () => {
   app = await startSignedInApp();
-  // An expired session would suppress requests and responses by itself.
-  await app.signIn({
-    expiresAt: new Date(NOW + 60 * millisecondsInDay).toISOString(),
-  });
 });
 
 test('retention is 7 days by default', () => {
@@ -66,6 +62,8 @@ test('purges a Pending scan at start without sending its request', async () => {
   await app.scanCard();
   app.api.findResidentsByNumber.mockClear();
   jest.setSystemTime(NOW + 3 * millisecondsInDay);
+  // An expired session would suppress the request by itself.
+  app.storage.set('session', JSON.stringify(app.createSession()));
 
   await app.restartApp();
 
@@ -84,12 +82,33 @@ test('a shorter retention purges only the older scans, at once', async () => {
 });
 
 test('discards a response that arrives after its scan was purged', async () => {
-  app.api.latencyMs = 1_000;
+  app.api.failure = 'network';
   await app.scanCard();
   jest.setSystemTime(NOW + 3 * millisecondsInDay);
+  Object.assign(app.api, { failure: null, latencyMs: 1_000 });
+  await app.signIn();
 
   await app.dispatch(changeRetention(1));
   await advanceTime(1_000);
 
   expect([...app.records, ...app.storedRecords]).toEqual([]);
+});
+
+describe('with the clock ten days behind', () => {
+  beforeEach(async () => {
+    jest.setSystemTime(NOW - 10 * millisecondsInDay);
+    await app.scanCard();
+  });
+
+  test('asks for sign-in instead of judging residency by the wrong date', () => {
+    expect(app.state.session.isExpired).toBe(true);
+  });
+
+  test('keeps the scan when the clock is corrected', async () => {
+    jest.setSystemTime(NOW);
+
+    await app.restartApp();
+
+    expect(app.storedRecords).toHaveLength(1);
+  });
 });

@@ -43,13 +43,16 @@ body {
 
 .handle {
   position: fixed;
-  top: 62%;
+  top: 30%;
   right: 0;
-  width: 18px;
-  height: 56px;
-  padding: 8px 3px 8px 10px;
+  padding: 12px 2px;
   border: 0;
-  background: #80808099 content-box;
+  border-radius: 8px 0 0 8px;
+  background: #5f5f5f;
+  color: #ffffff;
+  font-size: 12px;
+  line-height: 16px;
+  writing-mode: vertical-rl;
   cursor: pointer;
 }
 

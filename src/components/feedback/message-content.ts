@@ -30,6 +30,7 @@ const APPEARANCES = {
   queued: { icon: ClockIcon, tone: 'warning' },
   rateLimited: { icon: ClockIcon, tone: 'warning' },
   server: { icon: CloudOffIcon, tone: 'danger' },
+  serverUnavailable: { icon: CloudOffIcon, tone: 'warning' },
   signInRequired: { icon: LockIcon, tone: 'warning' },
   unauthorized: { icon: LockIcon, tone: 'warning' },
 } as const;

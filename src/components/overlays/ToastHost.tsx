@@ -31,6 +31,7 @@ const TOAST_DURATION_MS = 4_000;
 const TOAST_ICONS: Record<Toast['messageKey'], LucideIcon> = {
   unrecognizedCard: CircleAlertIcon,
   multipleCards: CircleAlertIcon,
+  duplicateCard: HistoryIcon,
   lateResolved: HistoryIcon,
   lateNotFound: HistoryIcon,
   lateError: HistoryIcon,

@@ -22,14 +22,14 @@ const STATUS_TONES: Record<ResidentStatus, Tone> = {
 
 interface ResidentBadgesProps {
   resident: Resident;
-  /** Lists omit "Current", so that the exceptions stand out. */
-  showsCurrentStatus?: boolean;
+  /** By default "Current" is omitted, so that the exceptions stand out in a list. */
+  showsStatus?: boolean;
   showsAge?: boolean;
 }
 
 export function ResidentBadges({
   resident,
-  showsCurrentStatus,
+  showsStatus = resident.status !== 'Current',
   showsAge,
 }: ResidentBadgesProps) {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ export function ResidentBadges({
     findAgeThreshold(calculateAge(dateOfBirth, today), ageThresholds);
 
   const badges: BadgeProps[] = [];
-  if (status && (status !== 'Current' || showsCurrentStatus)) {
+  if (status && showsStatus) {
     badges.push({
       label: t(`resident.status.${status}`),
       tone: STATUS_TONES[status],

@@ -10,12 +10,14 @@ import { ResidentThumbnail } from './ResidentThumbnail';
 
 interface ResidentCardProps extends PropsWithChildren {
   resident: Resident;
+  showsStatus?: boolean;
   onPress(): void;
 }
 
 /** `children` are the lines under the name. */
 export function ResidentCard({
   resident,
+  showsStatus,
   onPress,
   children,
 }: ResidentCardProps) {
@@ -35,7 +37,7 @@ export function ResidentCard({
         {formatResidentName(t, resident)}
       </ThemedText>
       {children}
-      <ResidentBadges resident={resident} showsAge />
+      <ResidentBadges resident={resident} showsStatus={showsStatus} showsAge />
     </CardRow>
   );
 }

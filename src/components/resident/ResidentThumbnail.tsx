@@ -12,7 +12,7 @@ export function ResidentThumbnail({
   ...shape
 }: ResidentThumbnailProps) {
   const { RemoteImage } = useDependencies();
-  const photo = useResidentPhoto(resident, 'thumbnail');
+  const { photo } = useResidentPhoto(resident, 'thumbnail');
   return (
     <Avatar name={getDisplayName(resident)} {...shape}>
       {/* The key prevents the previous resident's photo from showing while this one loads. */}

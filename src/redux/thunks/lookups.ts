@@ -1,8 +1,15 @@
+import { getEarliestSessionTime } from '../../services/auth/session-period';
 import { createPendingRecord } from '../../services/queue/scan-transitions';
 import type { Scan, ScanRecord } from '../../services/storage/stored-schemas';
 import { scanAdded, scanUpdated } from '../slices/scans-slice';
+import { selectSession } from '../slices/session-slice';
+import { toastShown } from '../slices/toast-slice';
 import type { Thunk } from '../thunk-types';
-import { runLookupJob, type LookupResult } from './lookup-job';
+import {
+  runLookupJob,
+  showLateResultToast,
+  type LookupResult,
+} from './lookup-job';
 import { scheduleQueuePass } from './queue';
 
 type ScanInput = Pick<
@@ -12,9 +19,14 @@ type ScanInput = Pick<
 
 /** Stores a Pending record with its job, and returns the record's ID. */
 export function enqueueLookup(input: ScanInput): Thunk<string> {
-  return (dispatch, _getState, { dependencies }) => {
+  return (dispatch, getState, { dependencies }) => {
     const id = dependencies.cryptography.createUuid();
-    const now = Date.now();
+    const session = selectSession(getState());
+    // A scan dated by a clock that is days behind would be purged once the clock is corrected.
+    const now = Math.max(
+      Date.now(),
+      session ? getEarliestSessionTime(session) : 0,
+    );
     const scan = { ...input, id, scannedAt: now, flagged: false };
     dispatch(scanAdded(createPendingRecord(scan, now)));
     return id;
@@ -32,14 +44,18 @@ export function runLookupNow(
   };
 }
 
-export function retryLookup(
-  record: ScanRecord,
-): Thunk<Promise<LookupResult | null>> {
-  return dispatch => {
+/** Runs a Pending or Error record again at the user's request, and reports the outcome in a toast. */
+export function retryLookup(record: ScanRecord): Thunk<Promise<void>> {
+  return async dispatch => {
     if (record.state === 'Error') {
       const { errorKind, ...scan } = record;
       dispatch(scanUpdated(createPendingRecord(scan, Date.now())));
     }
-    return dispatch(runLookupNow(record.id));
+    const result = await dispatch(runLookupNow(record.id));
+    if (result?.record.state === 'Pending') {
+      dispatch(toastShown({ messageKey: 'stillPending' }));
+    } else if (result) {
+      dispatch(showLateResultToast(result));
+    }
   };
 }

@@ -4,6 +4,7 @@ import type {
   RequestContext,
   ResidentApi,
 } from '../../services/api/resident-api';
+import { isWithinSession } from '../../services/auth/session-period';
 import type { Session } from '../../services/storage/stored-schemas';
 import { selectActiveSession, sessionExpired } from '../slices/session-slice';
 import type { Thunk } from '../thunk-types';
@@ -23,7 +24,7 @@ export function fetchInstitutions(): Thunk<Promise<ApiResult<Institution[]>>> {
 export function checkSessionExpiry(): Thunk {
   return (dispatch, getState) => {
     const session = selectActiveSession(getState());
-    if (session && Date.parse(session.expiresAt) <= Date.now()) {
+    if (session && !isWithinSession(session, Date.now())) {
       dispatch(sessionExpired());
     }
   };

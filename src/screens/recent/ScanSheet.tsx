@@ -30,10 +30,15 @@ export function ScanSheet({ record, onClose }: ScanSheetProps) {
 
   const mainActions = {
     queued: retryScan,
+    serverUnavailable: retryScan,
     attemptsExhausted: retryScan,
     signInRequired: () =>
       navigation.navigate('SignIn', { institutionId: institution.id }),
-    notFound: () => navigation.navigate('Tabs', { screen: 'Search' }),
+    notFound: () =>
+      navigation.navigate('Tabs', {
+        screen: 'Search',
+        params: { resetKey: Date.now() },
+      }),
   };
 
   function closeAndRun(action: () => unknown) {

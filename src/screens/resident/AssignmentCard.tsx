@@ -1,7 +1,11 @@
 import type { Permission, RoomAssignment } from '@foyer/core';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/icons/Icon';
-import { CalendarClockIcon, DoorOpenIcon } from '../../components/icons/icons';
+import {
+  CalendarClockIcon,
+  ClockIcon,
+  DoorOpenIcon,
+} from '../../components/icons/icons';
 import { CardRow } from '../../components/lists/CardRow';
 import { Caption } from '../../components/text/Caption';
 import { ThemedText } from '../../components/text/ThemedText';
@@ -16,6 +20,12 @@ import {
 
 const ROOMS_PERMISSION: Permission = 'rooms:read';
 
+const ICON_PROPS = {
+  currentRoom: { icon: DoorOpenIcon, color: 'success' },
+  reservedRoom: { icon: ClockIcon, color: 'warning' },
+  upcomingRoom: { icon: CalendarClockIcon, color: 'warning' },
+} as const;
+
 interface AssignmentCardProps {
   assignment: RoomAssignment;
   isUpcoming: boolean;
@@ -28,6 +38,10 @@ export function AssignmentCard({
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const canReadRooms = useSession().permissions.includes(ROOMS_PERMISSION);
+  const activeLabelKey = assignment.isTentative
+    ? 'reservedRoom'
+    : 'currentRoom';
+  const labelKey = isUpcoming ? 'upcomingRoom' : activeLabelKey;
 
   function openOccupants() {
     const { buildingId, buildingName, roomId, roomName } = assignment;
@@ -41,17 +55,11 @@ export function AssignmentCard({
 
   return (
     <CardRow
-      leading={
-        isUpcoming ? (
-          <Icon icon={CalendarClockIcon} color="warning" />
-        ) : (
-          <Icon icon={DoorOpenIcon} color="success" />
-        )
-      }
+      leading={<Icon {...ICON_PROPS[labelKey]} />}
       onPress={canReadRooms ? openOccupants : undefined}
     >
       <Caption variant="badge" isBold>
-        {t(isUpcoming ? 'resident.upcomingRoom' : 'resident.currentRoom')}
+        {t(`resident.${labelKey}`)}
       </Caption>
       <ThemedText variant="row">
         {joinDetails(formatLocation(assignment), formatBed(t, assignment))}

@@ -16,7 +16,7 @@ import { ResidentQueryView } from './ResidentQueryView';
 function EnlargedPhoto({ resident }: { resident: Resident }) {
   const { t } = useTranslation();
   const { RemoteImage } = useDependencies();
-  const photo = useResidentPhoto(resident, 'full');
+  const { photo } = useResidentPhoto(resident, 'full');
   const name = formatResidentName(t, resident);
   return (
     <>

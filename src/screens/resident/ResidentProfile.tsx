@@ -7,11 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/feedback/Notice';
 import { EyeOffIcon } from '../../components/icons/icons';
-import { describeResidency } from '../../components/resident/residency-appearance';
 import { ResidentBadges } from '../../components/resident/ResidentBadges';
+import { useResidencyNotice } from '../../components/resident/use-residency-notice';
 import { ThemedText } from '../../components/text/ThemedText';
-import { useAnnouncement } from '../../hooks/use-announcement';
-import { useResidencyStatus } from '../../hooks/use-residency-status';
 import { useToday } from '../../hooks/use-today';
 import { formatResidentName } from '../../i18n/resident-labels';
 import { layoutStyles } from '../../themes/layout-styles';
@@ -26,12 +24,11 @@ export function ResidentProfile({ resident }: { resident: Resident }) {
   const { t } = useTranslation();
   const today = useToday();
   const name = formatResidentName(t, resident);
-  const residency = describeResidency(t, useResidencyStatus(resident));
+  const residency = useResidencyNotice(resident);
   const assignments = [
     ...getActiveAssignments(resident, today),
     ...getUpcomingAssignments(resident, today),
   ];
-  useAnnouncement(`${name}. ${residency.title}`);
 
   return (
     <ScrollView tabIndex={0} contentContainerStyle={layoutStyles.cardList}>
@@ -54,7 +51,7 @@ export function ResidentProfile({ resident }: { resident: Resident }) {
         >
           {name}
         </ThemedText>
-        <ResidentBadges resident={resident} showsCurrentStatus showsAge />
+        <ResidentBadges resident={resident} showsStatus showsAge />
       </View>
       <ResidentFields resident={resident} />
       {assignments.map(assignment => (

@@ -34,6 +34,9 @@ export function OccupantList({ roomId, occupants }: OccupantListProps) {
         onPress={() => openResident(occupant)}
       >
         {bedLabel && <Caption>{bedLabel}</Caption>}
+        {assignment?.isTentative && (
+          <Caption color="warning">{t('residency.notCheckedIn')}</Caption>
+        )}
       </ResidentCard>
     );
   }

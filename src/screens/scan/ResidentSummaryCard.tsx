@@ -1,24 +1,15 @@
 import type { Resident } from '@foyer/core';
-import { useTranslation } from 'react-i18next';
-import { describeResidency } from '../../components/resident/residency-appearance';
 import { ResidentCard } from '../../components/resident/ResidentCard';
+import { useResidencyNotice } from '../../components/resident/use-residency-notice';
 import { Caption } from '../../components/text/Caption';
 import { ThemedText } from '../../components/text/ThemedText';
-import { useAnnouncement } from '../../hooks/use-announcement';
 import { useIsShortScreen } from '../../hooks/use-is-short-screen';
-import { useResidencyStatus } from '../../hooks/use-residency-status';
-import { formatResidentName } from '../../i18n/resident-labels';
 import { useGetResidentQuery } from '../../redux/backend-queries';
 import { TONE_COLORS } from '../../themes/palettes';
 
 function ResidencyLines({ resident }: { resident: Resident }) {
-  const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
-  const { tone, title, message } = describeResidency(
-    t,
-    useResidencyStatus(resident),
-  );
-  useAnnouncement(`${formatResidentName(t, resident)}. ${title}`);
+  const { tone, title, message } = useResidencyNotice(resident);
   return (
     <>
       <ThemedText color={TONE_COLORS[tone]} isBold>
@@ -41,7 +32,7 @@ export function ResidentSummaryCard({
   const { currentData: resident } = useGetResidentQuery(entryId);
   return (
     resident && (
-      <ResidentCard resident={resident} onPress={onPress}>
+      <ResidentCard resident={resident} showsStatus={false} onPress={onPress}>
         <ResidencyLines resident={resident} />
       </ResidentCard>
     )

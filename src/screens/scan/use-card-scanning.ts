@@ -85,11 +85,13 @@ export function useCardScanning(isActive: boolean) {
     }
     if (event.type === 'card') {
       void scanCard(event.card);
-    } else {
+      return;
+    }
+    dispatch(toastShown({ messageKey: event.type }));
+    if (event.type !== 'duplicateCard' || !event.isLatestCard) {
       // The previous result belongs to someone else.
       clearLatestLookup();
       playHaptic('warning');
-      dispatch(toastShown({ messageKey: event.type }));
     }
   }
 

@@ -5,7 +5,7 @@ import { useLatestLookup } from '../../hooks/use-latest-lookup';
 import { useResidentNavigation } from '../../hooks/use-resident-navigation';
 import { scansRemoved, selectScanRecord } from '../../redux/slices/scans-slice';
 import { useStoreDispatch, useStoreSelector } from '../../redux/store-hooks';
-import { runLookupNow } from '../../redux/thunks/lookups';
+import { retryLookup } from '../../redux/thunks/lookups';
 
 type NumberError = 'digitsRequired' | 'numberTooLong';
 
@@ -37,7 +37,7 @@ export function useNumberSearch() {
 
     Keyboard.dismiss();
     if (storedRecord?.state === 'Pending') {
-      await dispatch(runLookupNow(storedRecord.id));
+      await dispatch(retryLookup(storedRecord));
       return;
     }
     // Pasted text can hold more than a number, so only its digits are stored.

@@ -1,6 +1,7 @@
 import { settleRequest } from '../api/api-result';
 import type { ResidentApi } from '../api/resident-api';
 import type { Session } from '../storage/stored-schemas';
+import { isWithinSession } from './session-period';
 import {
   readAuthorizationCode,
   type SignInTransaction,
@@ -30,7 +31,7 @@ export async function exchangeCallback(
   if (error) {
     return { failure: error.kind === 'forbidden' ? 'forbidden' : 'incomplete' };
   }
-  if (Date.parse(data.expiresAt) <= Date.now()) {
+  if (!isWithinSession(data, Date.now())) {
     return { failure: 'clockSkew' };
   }
   return { session: { ...data, institution, isExpired: false } };

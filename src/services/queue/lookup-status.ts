@@ -1,7 +1,12 @@
 import type { UnresolvedScanRecord } from '../storage/stored-schemas';
 
 export type LookupStatus =
-  'queued' | 'signInRequired' | 'notFound' | 'forbidden' | 'attemptsExhausted';
+  | 'queued'
+  | 'serverUnavailable'
+  | 'signInRequired'
+  | 'notFound'
+  | 'forbidden'
+  | 'attemptsExhausted';
 
 /** Returns the reason that `record` has no resident. */
 export function getLookupStatus(
@@ -10,7 +15,10 @@ export function getLookupStatus(
 ): LookupStatus {
   switch (record.state) {
     case 'Pending':
-      return isSignInRequired ? 'signInRequired' : 'queued';
+      if (isSignInRequired) {
+        return 'signInRequired';
+      }
+      return record.job.hasServerFailed ? 'serverUnavailable' : 'queued';
     case 'NotFound':
       return 'notFound';
     case 'Error':

@@ -50,7 +50,8 @@ export function applyFailure(
     return { ...scan, state: 'Error', errorKind: 'forbidden' };
   }
   const nextJob = rescheduleJob(job, failedRun);
+  const hasServerFailed = failedRun.failure.kind === 'server' || undefined;
   return nextJob
-    ? { ...scan, job: nextJob }
+    ? { ...scan, job: { ...nextJob, hasServerFailed } }
     : { ...scan, state: 'Error', errorKind: 'attemptsExhausted' };
 }

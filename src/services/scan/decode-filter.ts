@@ -12,7 +12,8 @@ export interface DecodedCard {
 
 export type DecodeEvent =
   | { type: 'card'; card: DecodedCard }
-  | { type: 'unrecognizedCard' | 'multipleCards' };
+  | { type: 'unrecognizedCard' | 'multipleCards' }
+  | { type: 'duplicateCard'; isLatestCard: boolean };
 
 function parseCards(rawValues: string[], pattern: string): DecodedCard[] {
   return rawValues.flatMap(rawValue => {
@@ -31,6 +32,8 @@ export function createDecodeFilter(pattern: string) {
   const warningWindow = createDuplicateWindow();
   /** The numbers in the last four frames that had one, newest first. */
   let recentNumbers: string[] = [];
+  let lastConfirmedNumber: string | undefined;
+  let hasRestarted = false;
   let lastRejectedValue: string | undefined;
   let lastCardTime = -Infinity;
   let lastMultipleCardsTime = -Infinity;
@@ -40,9 +43,18 @@ export function createDecodeFilter(pattern: string) {
     const isConfirmed =
       previousNumber === card.studentNumber &&
       now - lastMultipleCardsTime >= IN_VIEW_DURATION_MS;
-    return isConfirmed && cardWindow.claimValue(card.studentNumber, now)
-      ? { type: 'card', card }
-      : null;
+    if (!isConfirmed) {
+      return null;
+    }
+
+    const isLatestCard = card.studentNumber === lastConfirmedNumber;
+    const isStillInView = isLatestCard && !hasRestarted;
+    lastConfirmedNumber = card.studentNumber;
+    hasRestarted = false;
+    if (cardWindow.claimValue(card.studentNumber, now)) {
+      return { type: 'card', card };
+    }
+    return isStillInView ? null : { type: 'duplicateCard', isLatestCard };
   }
 
   function processMultipleCards(now: number): DecodeEvent | null {
@@ -87,6 +99,7 @@ export function createDecodeFilter(pattern: string) {
     /** A card that stayed in view while the camera was stopped is not a new scan. */
     handleCameraStart(now: number) {
       recentNumbers = [];
+      hasRestarted = true;
       cardWindow.reopenLastValue(now);
       warningWindow.reopenLastValue(now);
     },

@@ -28,6 +28,8 @@ const pendingJobSchema = z.object({
   attempts: z.int().nonnegative(),
   /** Null until the first lookup has failed. */
   nextAttemptAt: timestampSchema.nullable(),
+  /** The last run reached the backend and got a 5xx. */
+  hasServerFailed: z.boolean().optional(),
 });
 
 const scanSchema = z.object({
