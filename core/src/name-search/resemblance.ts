@@ -3,15 +3,14 @@ import { createPhoneticKey, getStem, removeVowels } from './phonetic-key';
 
 /**
  * Each value is the number of residents among whom such a resemblance is still
- * unlikely to be a coincidence. Two shared letters single out the only Thackeray on
+ * unlikely to be a coincidence. A shared stem singles out the only Thackeray on
  * a campus, but not one of a hundred Smiths.
  */
 export const RESEMBLANCE = {
   homophone: 100,
-  strong: 60,
+  strong: 20,
   moderate: 10,
   weak: 3,
-  slight: 1,
   none: 0,
 };
 
@@ -86,8 +85,5 @@ export function scoreShortForm(
   ) {
     return RESEMBLANCE.weak;
   }
-  return prefixLength >= 2 ||
-    (short.length <= 4 && long.includes(short.slice(0, 2)))
-    ? RESEMBLANCE.slight
-    : RESEMBLANCE.none;
+  return RESEMBLANCE.none;
 }

@@ -84,22 +84,39 @@ function scoreResidents<Item extends SearchableResident>(
     .filter(({ score }) => score >= minScore);
 }
 
+/** The extra token is then a title, a suffix, or a middle name that is not stored. */
+function matchesFullName(
+  resident: SearchableResident,
+  tokens: QueryToken[],
+): boolean {
+  const match =
+    tokens.length > 1 ? matchName(tokens, listNameTerms(resident)) : undefined;
+  return (
+    match?.tier === 'exact' &&
+    match.terms.some(isSurname) &&
+    !match.terms.every(isSurname)
+  );
+}
+
 /**
  * Returns the "Similar names": up to five `residents` who match all `tokens`
- * but one exactly, and have a name that resembles the remaining token.
+ * but one exactly, where the remaining token resembles one of their names or is extra.
  */
 export function findSimilarResidents<Item extends SearchableResident>(
   residents: Item[],
   tokens: QueryToken[],
 ): Item[] {
   const rankedResidents = tokens
-    .flatMap(token =>
-      scoreResidents(
-        residents,
-        token,
-        tokens.filter(other => other !== token),
-      ),
-    )
+    .flatMap(token => {
+      const otherTokens = tokens.filter(other => other !== token);
+      const fullNameMatches = residents
+        .filter(resident => matchesFullName(resident, otherTokens))
+        .map(resident => ({ resident, score: RESEMBLANCE.strong }));
+      return [
+        ...fullNameMatches,
+        ...scoreResidents(residents, token, otherTokens),
+      ];
+    })
     .sort(
       (left, right) =>
         right.score - left.score ||

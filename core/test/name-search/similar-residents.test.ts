@@ -11,6 +11,9 @@ test.each([
   ['Tildy Wren', 'Matilda/Wren'],
   ['Ramoncito Vega', 'Ramón/Vega'],
   ['William Thakerey', 'William/Thackeray'],
+  ['William James Ortiz', 'William/Ortiz'],
+  ['Mr. William Ortiz', 'William/Ortiz'],
+  ['William Ortiz Jr', 'William/Ortiz'],
 ])('%p is similar to %p', (query, label) => {
   const residents = createResidents(label);
 
