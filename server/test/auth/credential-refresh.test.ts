@@ -3,9 +3,10 @@ import { once } from 'node:events';
 import { test } from 'node:test';
 import { startHttpServer } from '../../../dev/stack/http-server';
 import {
-  findSession,
+  createSessionFinder,
   updateSessionCredential,
 } from '../../src/auth/sessions/session-repository';
+import { hashSha256 } from '../../src/crypto/tokens';
 import { PATHS } from '../support/resident-paths';
 import { createResponder, getDistinctStatuses } from '../support/responses';
 import { startTestStack } from '../support/test-stack';
@@ -28,11 +29,9 @@ async function signInWithRefreshDue() {
 
 async function signInWithExpiredCredential() {
   const director = await stack.signIn();
-  const { rows } = await stack.pool.query('SELECT token_hash FROM sessions');
-  const { tokenHash, credential } = await findSession(
-    stack,
-    rows[0].token_hash,
-  );
+  const findSession = createSessionFinder(stack);
+  const tokenHash = hashSha256(director.session.accessToken);
+  const { credential } = await findSession(tokenHash);
   await updateSessionCredential(stack, tokenHash, {
     ...credential,
     expiresAt: Date.now() - 1000,

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createSessionFinder } from '../../src/auth/sessions/session-repository';
+import { hashSha256 } from '../../src/crypto/tokens';
 import {
   setInstitutionEnabled,
   upsertInstitution,
@@ -39,6 +41,24 @@ test('refuses a token as soon as another instance has revoked it', async () => {
   const { status } = await director.get(PATHS.numberLookup);
 
   assert.equal(status, 401);
+});
+
+test('gives each token of a shared query its own session', async () => {
+  const director = await stack.signIn('director');
+  const desk = await stack.signIn('desk');
+  const tokens = [
+    desk.session.accessToken,
+    'unissued',
+    director.session.accessToken,
+  ];
+  const findSession = createSessionFinder(stack);
+
+  const sessions = await Promise.all(tokens.map(hashSha256).map(findSession));
+
+  assert.deepEqual(
+    sessions.map(session => session?.username),
+    ['desk', undefined, 'director'],
+  );
 });
 
 test("keeps a user's other session after a sign-out", async () => {

@@ -7,11 +7,11 @@ import { hasOauthErrorCode } from '../identity-provider-error';
 import {
   acquireRefreshLease,
   deleteSession,
-  findSession,
   postponeRefresh,
   releaseRefreshLease,
   updateSessionCredential,
   type Session,
+  type SessionFinder,
 } from './session-repository';
 
 const LEASE_POLL_INTERVAL_MS = 100;
@@ -58,11 +58,12 @@ async function refreshSession(
  */
 export async function loadSession(
   database: Database,
+  findSession: SessionFinder,
   tokenHash: string,
   signal: AbortSignal,
 ): Promise<Session> {
   while (!signal.aborted) {
-    const session = await findSession(database, tokenHash);
+    const session = await findSession(tokenHash);
     if (!session) {
       throw new ApiError('unauthorized', 'Session is expired or revoked');
     }

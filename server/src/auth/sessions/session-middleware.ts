@@ -8,6 +8,7 @@ import { addLogFields } from '../../http/request-logging';
 import type { InstitutionSettings } from '../../institutions/institution-repository';
 import { hashBearerToken } from './bearer-token';
 import { loadSession } from './load-session';
+import { createSessionFinder } from './session-repository';
 
 export interface SessionContext {
   tokenHash: string;
@@ -25,6 +26,7 @@ export function createSessionMiddleware(
   { database, upstreamTimeoutMs }: AppContext,
   requestsPerMinute: number,
 ): RequestHandler[] {
+  const findSession = createSessionFinder(database);
   const authenticateRequest: RequestHandler = async (
     request,
     response,
@@ -34,6 +36,7 @@ export function createSessionMiddleware(
     const signal = createDeadlineSignal(response, upstreamTimeoutMs);
     const { institution, credential, username, groups } = await loadSession(
       database,
+      findSession,
       tokenHash,
       signal,
     );

@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { decryptJson, encryptJson } from '../../crypto/encryption';
 import { createRandomToken, hashSha256 } from '../../crypto/tokens';
 import { runQuery, type Database } from '../../database/database';
@@ -18,20 +19,22 @@ export interface Session {
   isRefreshDue: boolean;
 }
 
-type SessionRow = Omit<Session, 'tokenHash' | 'credential'> & {
+export type SessionFinder = (tokenHash: string) => Promise<Session | null>;
+
+type SessionRow = Omit<Session, 'credential'> & {
   encryptedCredential: Buffer;
 };
 
 // Runs on every authenticated request; `name` makes it a prepared statement.
-const FIND_SESSION_QUERY = {
-  name: 'find_session',
-  text: `SELECT settings AS institution, username, groups,
+const FIND_SESSIONS_QUERY = {
+  name: 'find_sessions',
+  text: `SELECT token_hash AS "tokenHash", settings AS institution, username, groups,
            encrypted_credential AS "encryptedCredential",
            (refresh_due_at <= now()) IS TRUE AS "isRefreshDue"
          FROM sessions
          JOIN users ON users.id = sessions.user_id
          JOIN institutions ON institutions.id = users.institution_id
-         WHERE token_hash = $1 AND sessions.expires_at > now() AND is_enabled`,
+         WHERE token_hash = ANY($1) AND sessions.expires_at > now() AND is_enabled`,
 };
 
 export async function createSession(
@@ -58,24 +61,41 @@ export async function createSession(
   return { accessToken, expiresAt };
 }
 
-export async function findSession(
+/** Returns one element for each of `tokenHashes`, in their order. */
+async function findSessionRows(
   database: Database,
-  tokenHash: string,
-): Promise<Session | null> {
-  const [row] = await runQuery<SessionRow>(database, {
-    ...FIND_SESSION_QUERY,
-    values: [tokenHash],
+  tokenHashes: readonly string[],
+) {
+  const rows = await runQuery<SessionRow>(database, {
+    ...FIND_SESSIONS_QUERY,
+    values: [tokenHashes],
   });
-  if (!row) {
-    return null;
-  }
-  const { encryptedCredential, ...session } = row;
-  const credential = decryptJson(
-    database.encryptionKey,
-    tokenHash,
-    encryptedCredential,
-  ) as HousingCredential;
-  return { ...session, tokenHash, credential };
+  const rowsByTokenHash = new Map(rows.map(row => [row.tokenHash, row]));
+  return tokenHashes.map(tokenHash => rowsByTokenHash.get(tokenHash));
+}
+
+/**
+ * The requests of one event loop iteration share one query. Nothing is cached,
+ * so a revocation applies to the next request on every instance.
+ */
+export function createSessionFinder(database: Database): SessionFinder {
+  const loader = new DataLoader(
+    (tokenHashes: readonly string[]) => findSessionRows(database, tokenHashes),
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+  return async tokenHash => {
+    const row = await loader.load(tokenHash);
+    if (!row) {
+      return null;
+    }
+    const { encryptedCredential, ...session } = row;
+    const credential = decryptJson(
+      database.encryptionKey,
+      tokenHash,
+      encryptedCredential,
+    ) as HousingCredential;
+    return { ...session, credential };
+  };
 }
 
 export async function deleteSession(
