@@ -1,7 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { backendQueries } from './backend-queries';
 import { deviceSlice } from './slices/device-slice';
-import { scansSlice } from './slices/scans-slice';
+import { scansReducer } from './slices/scans-slice';
 import { sessionSlice } from './slices/session-slice';
 import { settingsSlice } from './slices/settings-slice';
 import { toastSlice } from './slices/toast-slice';
@@ -9,7 +9,7 @@ import { toastSlice } from './slices/toast-slice';
 export const rootReducer = combineSlices(
   backendQueries,
   deviceSlice,
-  scansSlice,
+  { scans: scansReducer },
   sessionSlice,
   settingsSlice,
   toastSlice,

@@ -6,7 +6,7 @@ import type {
 import type { AppDependencies } from '../platform/app-dependencies';
 import type { StateRepository } from '../services/storage/state-repository';
 import type { deviceSlice } from './slices/device-slice';
-import type { scansSlice } from './slices/scans-slice';
+import type { scansReducer } from './slices/scans-slice';
 import type { sessionSlice } from './slices/session-slice';
 import type { settingsSlice } from './slices/settings-slice';
 
@@ -24,7 +24,7 @@ export interface StoreContext {
 /** Omits the query cache, whose own type depends on thunks. */
 interface ThunkState {
   device: ReturnType<typeof deviceSlice.reducer>;
-  scans: ReturnType<typeof scansSlice.reducer>;
+  scans: ReturnType<typeof scansReducer>;
   session: ReturnType<typeof sessionSlice.reducer>;
   settings: ReturnType<typeof settingsSlice.reducer>;
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { sizes } from '../../themes/metrics';
 import type { ColorName } from '../../themes/palettes';
@@ -11,7 +12,7 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({
+function IconGlyph({
   icon: Glyph,
   color = 'text',
   size = sizes.icon,
@@ -28,3 +29,6 @@ export function Icon({
     </View>
   );
 }
+
+/** Memoized because an icon is up to 25 elements, and each scan renders the camera screen twice. */
+export const Icon = memo(IconGlyph);

@@ -1,46 +1,51 @@
-import {
-  createSelector,
-  createSlice,
-  current,
-  type PayloadAction,
-} from '@reduxjs/toolkit';
+import { createAction, createSelector, type Action } from '@reduxjs/toolkit';
 import type { ScanRecord } from '../../services/storage/stored-schemas';
 import { signedOut, stateRestored } from '../actions';
 
-/** The state is the list of records, newest first. */
-export const scansSlice = createSlice({
-  name: 'scans',
-  initialState: [] as ScanRecord[],
-  // `current` avoids creating an Immer draft of each of thousands of records.
-  reducers: {
-    scanAdded: (records, { payload }: PayloadAction<ScanRecord>) => [
-      payload,
-      ...current(records),
-    ],
-    scanUpdated: (records, { payload }: PayloadAction<ScanRecord>) =>
-      current(records).map(record =>
-        record.id === payload.id ? payload : record,
-      ),
-    scansRemoved: (records, { payload }: PayloadAction<string[]>) => {
-      const removedIds = new Set(payload);
-      return current(records).filter(record => !removedIds.has(record.id));
-    },
-  },
-  extraReducers: builder =>
-    builder
-      .addCase(stateRestored, (_records, { payload }) => payload.scanRecords)
-      .addCase(signedOut, () => []),
-  selectors: {
-    selectScanRecords: records => records,
-    selectScanCount: records => records.length,
-    selectScanRecord: (records, id: string | undefined) =>
-      id === undefined ? undefined : records.find(record => record.id === id),
-  },
-});
+export const scanAdded = createAction<ScanRecord>('scans/scanAdded');
+export const scanUpdated = createAction<ScanRecord>('scans/scanUpdated');
+export const scansRemoved = createAction<string[]>('scans/scansRemoved');
 
-export const { scanAdded, scanUpdated, scansRemoved } = scansSlice.actions;
-export const { selectScanRecords, selectScanCount, selectScanRecord } =
-  scansSlice.selectors;
+/**
+ * The state is the list of records, newest first. `createSlice` would have Immer
+ * traverse and freeze thousands of records on every scan.
+ */
+export function scansReducer(
+  records: ScanRecord[] = [],
+  action: Action,
+): ScanRecord[] {
+  if (scanAdded.match(action)) {
+    return [action.payload, ...records];
+  }
+  if (scanUpdated.match(action)) {
+    const { payload } = action;
+    return records.map(record => (record.id === payload.id ? payload : record));
+  }
+  if (scansRemoved.match(action)) {
+    const removedIds = new Set(action.payload);
+    return records.filter(record => !removedIds.has(record.id));
+  }
+  if (stateRestored.match(action)) {
+    return action.payload.scanRecords;
+  }
+  return signedOut.match(action) ? [] : records;
+}
+
+interface ScansState {
+  scans: ScanRecord[];
+}
+
+export function selectScanRecords({ scans }: ScansState) {
+  return scans;
+}
+
+export function selectScanCount({ scans }: ScansState) {
+  return scans.length;
+}
+
+export function selectScanRecord({ scans }: ScansState, id?: string) {
+  return id === undefined ? undefined : scans.find(record => record.id === id);
+}
 
 /** In the creation order of their jobs. `reverse` orders those created in the same millisecond. */
 export const selectPendingRecords = createSelector(selectScanRecords, records =>

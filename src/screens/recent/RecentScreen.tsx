@@ -7,12 +7,13 @@ import { FlagIcon, HistoryIcon, TrashIcon } from '../../components/icons/icons';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { useFocusedSelector } from '../../hooks/use-focused-selector';
 import {
   selectFlaggedRecords,
   selectScanCount,
   selectScanRecords,
 } from '../../redux/slices/scans-slice';
-import { useStoreDispatch, useStoreSelector } from '../../redux/store-hooks';
+import { useStoreDispatch } from '../../redux/store-hooks';
 import { clearScans } from '../../redux/thunks/recent-scans';
 import { layoutStyles } from '../../themes/layout-styles';
 import { ScanList } from './ScanList';
@@ -28,8 +29,8 @@ export function RecentScreen() {
   const dispatch = useStoreDispatch();
   const [filterName, setFilterName] = useState<keyof typeof FILTERS>('all');
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
-  const scanCount = useStoreSelector(selectScanCount);
-  const records = useStoreSelector(FILTERS[filterName].selectRecords);
+  const scanCount = useFocusedSelector(selectScanCount);
+  const records = useFocusedSelector(FILTERS[filterName].selectRecords);
 
   function confirmClear() {
     setIsConfirmingClear(false);

@@ -88,7 +88,7 @@ function ScanRowContent({ record }: { record: ScanRecord }) {
   );
 }
 
-/** Memoized because Recent stays mounted, and each scan would render every row again. */
+/** Memoized so that a change to one record does not render every row again. */
 export const ScanRow = memo(ScanRowContent);
 
 const useStyles = createThemedStyles(palette => ({
