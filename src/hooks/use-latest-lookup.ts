@@ -18,16 +18,21 @@ export interface LatestLookup {
   settledRecord?: ScanRecord;
 }
 
-/** Starts number lookups for one screen, and decides which result that screen may present. */
-export function useLatestLookup() {
+/**
+ * Starts number lookups for one screen, and decides which result that screen may
+ * present. A running lookup is reported after `progressDelayMs`.
+ */
+export function useLatestLookup(progressDelayMs = 0) {
   const dispatch = useStoreDispatch();
   const store = useStore<RootState>();
   const navigation = useNavigation();
   const institutionId = useSession().institution.id;
   const [latestLookup, setLatestLookup] = useState<LatestLookup | null>(null);
   const latestRecordId = useRef<string>(null);
+  const progressTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const clearLatestLookup = useCallback(() => {
+    clearTimeout(progressTimer.current);
     latestRecordId.current = null;
     setLatestLookup(null);
   }, []);
@@ -38,17 +43,21 @@ export function useLatestLookup() {
   async function startLookup(
     input: Pick<Scan, 'kind' | 'rawValue' | 'studentNumber'>,
   ): Promise<LookupResult | null> {
+    clearLatestLookup();
     const recordId = dispatch(enqueueLookup({ ...input, institutionId }));
     latestRecordId.current = recordId;
-    setLatestLookup({ recordId });
+    progressTimer.current = setTimeout(
+      () => setLatestLookup({ recordId }),
+      progressDelayMs,
+    );
 
     const result = await dispatch(runLookupNow(recordId));
     if (latestRecordId.current === recordId) {
+      clearLatestLookup();
       if (navigation.isFocused() && selectIsForeground(store.getState())) {
         setLatestLookup(result && { recordId, settledRecord: result.record });
         return result;
       }
-      clearLatestLookup();
     }
     if (result) {
       dispatch(showLateResultToast(result));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRootNavigation } from '../../hooks/use-root-navigation';
-import { selectPendingRecords } from '../../redux/slices/scans-slice';
+import { selectWaitingCount } from '../../redux/slices/scans-slice';
 import { selectSession } from '../../redux/slices/session-slice';
 import { useStoreSelector } from '../../redux/store-hooks';
 import { radii, spacing } from '../../themes/metrics';
@@ -14,9 +14,7 @@ export function SessionBanner() {
   const styles = useStyles();
   const navigation = useRootNavigation();
   const session = useStoreSelector(selectSession);
-  const pendingCount = useStoreSelector(
-    state => selectPendingRecords(state).length,
-  );
+  const pendingCount = useStoreSelector(selectWaitingCount);
   if (!session?.isExpired) {
     return null;
   }

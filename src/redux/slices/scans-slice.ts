@@ -1,6 +1,7 @@
 import { createAction, createSelector, type Action } from '@reduxjs/toolkit';
 import type { ScanRecord } from '../../services/storage/stored-schemas';
 import { signedOut, stateRestored } from '../actions';
+import { selectActiveSession } from './session-slice';
 
 export const scanAdded = createAction<ScanRecord>('scans/scanAdded');
 export const scanUpdated = createAction<ScanRecord>('scans/scanUpdated');
@@ -53,6 +54,13 @@ export const selectPendingRecords = createSelector(selectScanRecords, records =>
     .filter(record => record.state === 'Pending')
     .reverse()
     .sort((left, right) => left.job.createdAt - right.job.createdAt),
+);
+
+/** Excludes the records whose first lookup is still running. */
+export const selectWaitingCount = createSelector(
+  [selectPendingRecords, selectActiveSession],
+  (records, session) =>
+    records.filter(({ job }) => !session || job.nextAttemptAt !== null).length,
 );
 
 export const selectFlaggedRecords = createSelector(selectScanRecords, records =>

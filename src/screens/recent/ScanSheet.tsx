@@ -6,6 +6,7 @@ import { describeLookup } from '../../components/feedback/message-content';
 import { MessageBody } from '../../components/feedback/MessageBody';
 import { Overlay } from '../../components/overlays/Overlay';
 import { Caption } from '../../components/text/Caption';
+import { useOpenNumberSearch } from '../../hooks/use-open-number-search';
 import { useRootNavigation } from '../../hooks/use-root-navigation';
 import { useSession } from '../../hooks/use-session';
 import { getLookupStatus } from '../../services/queue/lookup-status';
@@ -23,6 +24,7 @@ interface ScanSheetProps {
 export function ScanSheet({ record, onClose }: ScanSheetProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const openNumberSearch = useOpenNumberSearch();
   const { institution, isExpired } = useSession();
   const { retryScan, toggleFlag, deleteScan } = useScanActions(record);
   const status = getLookupStatus(record, isExpired);
@@ -34,11 +36,7 @@ export function ScanSheet({ record, onClose }: ScanSheetProps) {
     attemptsExhausted: retryScan,
     signInRequired: () =>
       navigation.navigate('SignIn', { institutionId: institution.id }),
-    notFound: () =>
-      navigation.navigate('Tabs', {
-        screen: 'Search',
-        params: { resetKey: Date.now() },
-      }),
+    notFound: openNumberSearch,
   };
 
   function closeAndRun(action: () => unknown) {

@@ -1,8 +1,7 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDependencies } from '../../hooks/use-dependencies';
-import type { TabRoutes } from '../../navigation/routes';
+import { useOpenNumberSearch } from '../../hooks/use-open-number-search';
 import { selectIsForeground } from '../../redux/slices/device-slice';
 import { useStoreSelector } from '../../redux/store-hooks';
 import { ColorSchemeContext } from '../../themes/theme-context';
@@ -10,18 +9,13 @@ import { CameraUnavailableView } from './CameraUnavailableView';
 import { CameraView } from './CameraView';
 import { useCameraPermission } from './use-camera-permission';
 
-export function ScanScreen({
-  navigation,
-}: BottomTabScreenProps<TabRoutes, 'Scan'>) {
+export function ScanScreen() {
   const { cameraPermission } = useDependencies();
   const isForeground = useStoreSelector(selectIsForeground);
   const isActive = useIsFocused() && isForeground;
   const { status, requestPermission } = useCameraPermission(isActive);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
-
-  function openNumberSearch() {
-    navigation.navigate('Search', { resetKey: Date.now() });
-  }
+  const openNumberSearch = useOpenNumberSearch();
 
   if (status === 'granted' && !hasCameraFailed) {
     return (
@@ -29,7 +23,6 @@ export function ScanScreen({
         <CameraView
           isActive={isActive}
           onError={() => setHasCameraFailed(true)}
-          onTypeNumber={openNumberSearch}
         />
       </ColorSchemeContext>
     );

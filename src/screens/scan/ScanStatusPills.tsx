@@ -8,32 +8,20 @@ import {
   ClockIcon,
 } from '../../components/icons/icons';
 import { ThemedText } from '../../components/text/ThemedText';
-import type { LatestLookup } from '../../hooks/use-latest-lookup';
 import { useRootNavigation } from '../../hooks/use-root-navigation';
-import { selectPendingRecords } from '../../redux/slices/scans-slice';
+import { selectWaitingCount } from '../../redux/slices/scans-slice';
 import { selectSettings } from '../../redux/slices/settings-slice';
 import { useStoreSelector } from '../../redux/store-hooks';
 import { layoutStyles } from '../../themes/layout-styles';
 import { radii, sizes, spacing } from '../../themes/metrics';
 import { createThemedStyles } from '../../themes/theme-context';
 
-interface ScanStatusPillsProps {
-  latestLookup: LatestLookup | null;
-}
-
-export function ScanStatusPills({ latestLookup }: ScanStatusPillsProps) {
+export function ScanStatusPills() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useRootNavigation();
   const { assignedBuildingName } = useStoreSelector(selectSettings);
-  const runningRecordId = latestLookup?.settledRecord
-    ? undefined
-    : latestLookup?.recordId;
-  const waitingCount = useStoreSelector(
-    state =>
-      selectPendingRecords(state).filter(({ id }) => id !== runningRecordId)
-        .length,
-  );
+  const waitingCount = useStoreSelector(selectWaitingCount);
 
   return (
     <View style={styles.row}>

@@ -17,6 +17,9 @@ import { getResultHaptic } from './result-haptic';
 // React Native provides this global but does not declare it.
 declare const performance: { now(): number };
 
+/** Rendering "Looking up" at once would delay the request, and flash on a fast network. */
+const PROGRESS_DELAY_MS = 200;
+
 /** After this long, a result could be mistaken for the next person's. */
 const RESULT_DURATION_MS = 30_000;
 
@@ -26,7 +29,8 @@ export function useCardScanning(isActive: boolean) {
   const dispatch = useStoreDispatch();
   const store = useStore<RootState>();
   const { openScanRecord } = useResidentNavigation();
-  const { latestLookup, startLookup, clearLatestLookup } = useLatestLookup();
+  const { latestLookup, startLookup, clearLatestLookup } =
+    useLatestLookup(PROGRESS_DELAY_MS);
   const decodeFilter = useMemo(
     () => createDecodeFilter(studentNumberPattern),
     [studentNumberPattern],
