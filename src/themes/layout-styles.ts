@@ -3,7 +3,7 @@ import { spacing } from './metrics';
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   /** Fixed controls above a list. */
   toolbar: {
     gap: spacing.md,

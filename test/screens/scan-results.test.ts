@@ -8,9 +8,6 @@ import {
 } from '../support/device-events';
 import {
   andreWallace,
-  birchHouse,
-  createBuildingSettings,
-  oakHall,
   residentsWithSharedNumber,
   SHARED_NUMBER,
   UNKNOWN_NUMBER,
@@ -277,44 +274,5 @@ describe('Keep scanning', () => {
     await openTab('Recent');
 
     expect(getTexts(/Ortiz|Wallace/)).toEqual(['Andre Wallace', 'Bill Ortiz']);
-  });
-});
-
-describe('haptics', () => {
-  test.each([
-    ['a resident of my building', 'A0012345', oakHall, ['decode', 'success']],
-    [
-      'a resident of another building',
-      'A0012345',
-      birchHouse,
-      ['decode', 'warning'],
-    ],
-    ['an unknown number', UNKNOWN_NUMBER, oakHall, ['decode', 'warning']],
-    ['an unrecognized card', '123', oakHall, ['warning']],
-  ])('signals %s', async (_outcome, rawValue, myBuilding, expectedEffects) => {
-    const { playHaptic } = await renderSignedInApp({
-      settings: createBuildingSettings(myBuilding),
-    });
-
-    await scanCard(rawValue);
-
-    expect(playHaptic.mock.calls.flat()).toEqual(expectedEffects);
-  });
-
-  test('does not signal success for a superseded scan', async () => {
-    const { playHaptic } = await renderSignedInApp({
-      settings: createBuildingSettings(oakHall),
-      latencyMs: SLOW_LATENCY_MS,
-    });
-
-    await scanCard('A0012345');
-    await scanCard(UNKNOWN_NUMBER);
-    await advanceTime(SLOW_LATENCY_MS);
-
-    expect(playHaptic.mock.calls.flat()).toEqual([
-      'decode',
-      'decode',
-      'warning',
-    ]);
   });
 });

@@ -1,5 +1,11 @@
-import { screen, within } from '@testing-library/react-native';
+import {
+  getDefaultNormalizer,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+
+const normalizeText = getDefaultNormalizer();
 
 const SCAN_STATE_PATTERN = /^(Pending|Resolved|Not found|Error)$/;
 
@@ -21,7 +27,9 @@ export function queryHeading(name) {
 
 /** Returns the visible texts that match `pattern`, in display order. */
 export function getTexts(pattern, container = screen) {
-  return container.queryAllByText(pattern).map(text => text.children.join(''));
+  return container
+    .queryAllByText(pattern)
+    .map(text => normalizeText(text.children.join('')));
 }
 
 /** Returns the rows on Recent, in display order. */
