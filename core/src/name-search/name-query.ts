@@ -15,6 +15,8 @@ export interface NameVariant extends NameWord {
 export interface QueryToken extends NameWord {
   /** The most likely variant first. */
   variants: NameVariant[];
+  /** Typed as a part of a hyphenated name. */
+  isHyphenated?: boolean;
 }
 
 export function isSearchableName(name: string): boolean {
@@ -30,7 +32,13 @@ export function parseNameQuery({
 }: NameSearchRequest): QueryToken[] {
   return splitWords(name)
     .slice(0, MAX_TOKEN_COUNT)
-    .map(word => ({ ...word, variants: parseVariants(word.text, variants) }));
+    .map(word => ({
+      ...word,
+      variants: parseVariants(word.text, variants),
+      isHyphenated:
+        name.includes(`${word.spelling}-`) ||
+        name.includes(`-${word.spelling}`),
+    }));
 }
 
 /** Each of `pairs` is `token:variant` or `token:variant:surname`. */

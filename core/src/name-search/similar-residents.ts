@@ -93,6 +93,7 @@ function matchesFullName(
     tokens.length > 1 ? matchName(tokens, listNameTerms(resident)) : undefined;
   return (
     match?.tier === 'exact' &&
+    match.terms.every(term => term.isWholeField) &&
     match.terms.some(isSurname) &&
     !match.terms.every(isSurname)
   );
@@ -110,7 +111,10 @@ export function findSimilarResidents<Item extends SearchableResident>(
     .flatMap(token => {
       const otherTokens = tokens.filter(other => other !== token);
       const fullNameMatches = residents
-        .filter(resident => matchesFullName(resident, otherTokens))
+        .filter(
+          resident =>
+            !token.isHyphenated && matchesFullName(resident, otherTokens),
+        )
         .map(resident => ({ resident, score: RESEMBLANCE.strong }));
       return [
         ...fullNameMatches,

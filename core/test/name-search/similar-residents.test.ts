@@ -25,6 +25,12 @@ test.each([
 test.each([
   ['an unrelated given name', 'Molly Wren', 'Peter/Wren'],
   ['a surname that only starts alike', 'Irene Marshbanks', 'Irene/Marsh'],
+  [
+    'an unmatched part of a hyphenated name',
+    'Irene Marsh-Okoye',
+    'Irene/Marsh',
+  ],
+  ['a different middle name', 'Maria Clara Reis', 'Maria Luiza/Reis'],
   ['two unmatched tokens', 'Jhon Smiht', 'John/Smith'],
   [
     'a surname token that resembles the preferred name',
