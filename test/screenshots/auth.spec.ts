@@ -47,6 +47,14 @@ test('sign-in', async ({ page }) => {
   await captureScreen(page, 'sign-in-denied', "isn't authorized");
 });
 
+test('sign-in with a wrong date', async ({ page }) => {
+  await page.clock.setSystemTime('2020-01-01');
+  await page.goto('/app');
+  await chooseInstitution(page);
+  await submitCredentials(page, 'director');
+  await captureScreen(page, 'sign-in-wrong-date', 'date looks wrong');
+});
+
 test('StarRez token linking', async ({ page }) => {
   await page.goto('/app');
   await chooseInstitution(page, 'lakemont');

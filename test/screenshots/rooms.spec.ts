@@ -1,5 +1,5 @@
 import { test } from '@playwright/test';
-import { setDeviceState } from '../e2e/support/device';
+import { setDeviceState, showCard } from '../e2e/support/device';
 import {
   chooseMyBuilding,
   openRoom,
@@ -50,4 +50,10 @@ test('occupants', async ({ page }) => {
   await overrideResponse(page, '/rooms', 'loading');
   await pressButton(page, 'Next: Room 216');
   await captureScreen(page, 'rooms-occupants-loading', 'Loading');
+});
+
+test('occupant who has not checked in', async ({ page }) => {
+  await showCard(page, 'notCheckedIn');
+  await pressButton(page, 'Reserved room');
+  await captureScreen(page, 'rooms-occupants-tentative', '2 residents today');
 });
