@@ -1,7 +1,5 @@
-import type {
-  NameFilter,
-  PhotoSize,
-} from '@foyer/server/housing/housing-adapter';
+import type { PhotoSize } from '@foyer/core';
+import type { NameFilter } from '@foyer/server/housing/housing-adapter';
 import type { Campus, CampusResident } from '../seed/campus';
 import { renderPortrait } from '../seed/portrait';
 import { compileNameFilter } from './compile-name-filter';

@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { createAvatar, type StyleOptions } from '@dicebear/core';
 import * as openPeeps from '@dicebear/open-peeps';
-import type { PhotoSize } from '@foyer/server/housing/housing-adapter';
+import type { PhotoSize } from '@foyer/core';
+import { createHash } from 'node:crypto';
 import sharp from 'sharp';
 import type { CampusResident, Sex } from './campus';
 

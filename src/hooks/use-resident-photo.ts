@@ -1,8 +1,8 @@
-import type { Resident } from '@foyer/core';
+import type { PhotoSize, Resident } from '@foyer/core';
 import { useEffect, useState } from 'react';
 import { selectIsConnected } from '../redux/slices/device-slice';
 import { useStoreSelector } from '../redux/store-hooks';
-import { resolvePhotoUrl, type PhotoSize } from '../services/api/photo-url';
+import { resolvePhotoUrl } from '../services/api/photo-url';
 import { useSession } from './use-session';
 
 /** `photo` holds the props of a `RemoteImage`. It is null when there is no photo, or it failed to load. */

@@ -36,6 +36,9 @@ export const residentSchema = z.object({
   isConfidential: z.boolean().optional(),
 });
 
+export const photoSizeSchema = z.enum(['thumbnail', 'full']);
+
+export type PhotoSize = z.infer<typeof photoSizeSchema>;
 export type ResidentStatus = z.infer<typeof residentStatusSchema>;
 export type RoomAssignment = z.infer<typeof roomAssignmentSchema>;
 export type Resident = z.infer<typeof residentSchema>;

@@ -1,4 +1,10 @@
-import type { Building, Permission, Resident, Room } from '@foyer/core';
+import type {
+  Building,
+  Permission,
+  PhotoSize,
+  Resident,
+  Room,
+} from '@foyer/core';
 import type { HousingConfig } from './housing-config';
 
 /** The route layer replaces `hasPhoto` with a `photoUrl` on this backend. */
@@ -32,8 +38,6 @@ export interface Page<Item> {
   items: Item[];
   hasMore: boolean;
 }
-
-export type PhotoSize = 'thumbnail' | 'full';
 
 export interface Photo {
   contentType: string;

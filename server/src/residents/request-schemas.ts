@@ -1,6 +1,6 @@
-import { MAX_STUDENT_NUMBER_LENGTH } from '@foyer/core';
+import { MAX_STUDENT_NUMBER_LENGTH, photoSizeSchema } from '@foyer/core';
 import { z } from 'zod';
-import { idSchema, photoSizeSchema } from '../housing/parameter-schemas';
+import { idSchema } from '../housing/parameter-schemas';
 
 export const idParamsSchema = z.object({ id: idSchema });
 

@@ -14,7 +14,7 @@ export function SessionBanner() {
   const styles = useStyles();
   const navigation = useRootNavigation();
   const session = useStoreSelector(selectSession);
-  const pendingCount = useStoreSelector(selectWaitingCount);
+  const waitingCount = useStoreSelector(selectWaitingCount);
   if (!session?.isExpired) {
     return null;
   }
@@ -24,7 +24,7 @@ export function SessionBanner() {
         icon={LockIcon}
         tone="warning"
         title={t('sessionBanner.title')}
-        message={t('sessionBanner.message', { count: pendingCount })}
+        message={t('sessionBanner.message', { count: waitingCount })}
         onPress={() =>
           navigation.navigate('SignIn', {
             institutionId: session.institution.id,

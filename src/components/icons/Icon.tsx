@@ -30,5 +30,5 @@ function IconGlyph({
   );
 }
 
-/** Memoized because an icon is up to 25 elements, and each scan renders the camera screen twice. */
+/** Memoized because an icon is up to 25 elements, and its props rarely change. */
 export const Icon = memo(IconGlyph);

@@ -1,4 +1,4 @@
-export type PhotoSize = 'thumbnail' | 'full';
+import type { PhotoSize } from '@foyer/core';
 
 /**
  * Returns the URL to load, or null when `photoUrl` is absent or outside

@@ -1,10 +1,9 @@
-import { PERMISSIONS } from '@foyer/core';
+import { PERMISSIONS, type PhotoSize } from '@foyer/core';
 import type {
   HousingAdapter,
   HousingAdapterOptions,
   NameFilter,
   PageRange,
-  PhotoSize,
 } from '../housing-adapter';
 import type { RestConfig } from '../housing-config';
 import {
@@ -100,6 +99,7 @@ export class RestAdapter implements HousingAdapter {
     const residents = await this.client
       .readList({ path }, residentPageSchema)
       .catch(rethrowNotFound);
+    // A resident with withheld `assignments` stays, so that the room is not reported as empty.
     return this.mapResidents(residents).filter(
       ({ assignments }) =>
         assignments?.some(assignment => assignment.roomId === roomId) ?? true,

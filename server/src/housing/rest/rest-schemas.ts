@@ -1,11 +1,12 @@
 import {
   calendarDateSchema,
   PERMISSIONS,
+  photoSizeSchema,
   residentStatusSchema,
 } from '@foyer/core';
 import { z } from 'zod';
 import { MAX_PAGE_SIZE, type NameFilter } from '../housing-adapter';
-import { idSchema, photoSizeSchema } from '../parameter-schemas';
+import { idSchema } from '../parameter-schemas';
 
 export const pageQuerySchema = z.object({
   offset: z.coerce.number().int().min(0).default(0),

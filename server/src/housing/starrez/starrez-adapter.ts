@@ -1,11 +1,15 @@
-import { PERMISSIONS, type CalendarDate, type Permission } from '@foyer/core';
+import {
+  PERMISSIONS,
+  type CalendarDate,
+  type Permission,
+  type PhotoSize,
+} from '@foyer/core';
 import type {
   HousingAdapter,
   HousingAdapterOptions,
   HousingResident,
   NameFilter,
   PageRange,
-  PhotoSize,
 } from '../housing-adapter';
 import type { StarRezConfig } from '../housing-config';
 import { catchForbidden, HousingError } from '../housing-error';
